@@ -1,0 +1,3 @@
+export * from "./builders.ts";
+export * from "./chromium.ts";
+export * from "./fake-backend.ts";
