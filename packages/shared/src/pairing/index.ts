@@ -1,0 +1,2 @@
+export * from "./pairing.ts";
+export { FOR_COLOUR, type Metal, METALS, type Occasion, OCCASIONS } from "./table.ts";
