@@ -1,0 +1,3 @@
+export * from "./hours-text.ts";
+export * from "./open-state.ts";
+export * from "./show-time.ts";
