@@ -1,0 +1,18 @@
+import { type DynamicModule, Module, type Type } from "@nestjs/common";
+
+import { CommonModule } from "./common/common.module.ts";
+import type { Settings } from "./config/settings.ts";
+import { CatalogueModule } from "./domains/catalogue/catalogue.module.ts";
+import { PlatformModule } from "./domains/platform/platform.module.ts";
+
+const AI_MODULES: Type[] = [];
+
+@Module({})
+export class AppModule {
+  static forRoot(settings: Settings, aiModules = AI_MODULES): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [CommonModule.forRoot(settings), PlatformModule, CatalogueModule, ...aiModules],
+    };
+  }
+}

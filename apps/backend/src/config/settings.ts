@@ -1,0 +1,59 @@
+import { resolve } from "node:path";
+
+import envPaths from "env-paths";
+import { z } from "zod";
+
+/** A class, so that Nest can inject it by type. */
+export abstract class Settings {
+  abstract readonly port: number;
+  abstract readonly host: string;
+  abstract readonly dataDir: string;
+  abstract readonly modelsDir: string;
+  abstract readonly aiRatePerMinute: number;
+  abstract readonly proxyHops: number;
+}
+
+export class SettingsError extends Error {}
+
+const userFolders = envPaths("antique-show-guide", { suffix: "" });
+
+function wholeNumber(min: number, max: number) {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number().min(min, error).max(max, error));
+}
+
+const variablesSchema = z.object({
+  PORT: wholeNumber(0, 65_535).default(3001),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: z.string().default(userFolders.data),
+  MODELS_DIR: z.string().default(resolve(userFolders.cache, "models")),
+  AI_RATE_PER_MINUTE: wholeNumber(1, 1_000_000).default(600),
+  PROXY_HOPS: wholeNumber(0, 10).default(0),
+});
+
+/** A blank variable counts as unset. Throws a `SettingsError` that lists every bad one. */
+export function loadSettings(env: NodeJS.ProcessEnv = process.env): Settings {
+  const given = Object.entries(env)
+    .map(([name, value = ""]) => [name, value.trim()])
+    .filter(([, value]) => value !== "");
+  const { data, error } = variablesSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    const lines = error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `${name} ${message}, but it is ${JSON.stringify(env[name])}.`;
+    });
+    throw new SettingsError(lines.join("\n"));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    modelsDir: resolve(data.MODELS_DIR),
+    aiRatePerMinute: data.AI_RATE_PER_MINUTE,
+    proxyHops: data.PROXY_HOPS,
+  };
+}
