@@ -30,7 +30,8 @@ describe("the show's clock", () => {
     vi.stubGlobal(
       "Date",
       new Proxy(Date, {
-        construct: (Real, values) => (isLocalised(values[0]) ? new Real(NaN) : new Real(...values)),
+        construct: (Real, values) =>
+          values.length === 1 && isLocalised(values[0]) ? new Real(NaN) : new Real(...values),
         get: (Real, key) =>
           key === "parse" ? (text) => (isLocalised(text) ? NaN : Real.parse(text)) : Real[key],
       })

@@ -1,0 +1,4 @@
+export * from "./nearest.ts";
+export * from "./precision.ts";
+export * from "./surroundings.ts";
+export * from "./track.ts";
