@@ -2,6 +2,7 @@ export * from "./analysis.ts";
 export * from "./assistant.ts";
 export * from "./catalogue.ts";
 export * from "./vocabulary/fold.ts";
+export { kindsFor } from "./vocabulary/kind-words.ts";
 export * from "./vocabulary/kinds.ts";
 export * from "./vocabulary/swatches.ts";
 export * from "./vocabulary/tags.ts";

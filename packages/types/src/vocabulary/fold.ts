@@ -1,12 +1,17 @@
 const IRREGULAR_PLURALS = new Map([
   ["scarves", "scarf"],
   ["shelves", "shelf"],
+  ["bookshelves", "bookshelf"],
+  ["headscarves", "headscarf"],
   ["knives", "knife"],
   ["cloches", "cloche"],
   ["hippies", "hippie"],
   // The category stays apart from the material: a ceramic lamp is lighting.
   ["ceramics", "ceramics"],
 ]);
+
+/** Letters that Unicode does not split into a plain letter and an accent. */
+const UNMARKED_LETTERS: Record<string, string> = { æ: "ae", œ: "oe", ø: "o", ł: "l", ß: "ss" };
 
 /** A key on which the singular and the plural of a lower-case word agree. */
 export function singular(word: string): string {
@@ -21,11 +26,15 @@ export function singular(word: string): string {
 
 /** The words of a text in lower case, without accents or apostrophes. */
 export function splitWords(text: string): string[] {
+  const lower = text.toLowerCase().replace(/['’]/g, "");
+  // Most text is plain, and Unicode tables are slow on a phone.
+  if (!/[^ -~]/.test(lower)) {
+    return lower.match(/[a-z\d]+/g) ?? [];
+  }
   return (
-    text
-      .toLowerCase()
+    lower
       .normalize("NFD")
-      .replace(/[\u0300-\u036f'’]/g, "")
+      .replace(/[\u0300-\u036fæœøłß]/g, (mark) => UNMARKED_LETTERS[mark] ?? "")
       .match(/[\p{L}\p{N}]+/gu) ?? []
   );
 }

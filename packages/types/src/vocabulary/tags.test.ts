@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { singular } from "./fold.ts";
+import { foldWords, singular } from "./fold.ts";
 import { KINDS } from "./kinds.ts";
 import { isKnownLabel, readItemTags, readTags, readVendorTags } from "./tags.ts";
 
@@ -32,6 +32,10 @@ describe("vocabulary", () => {
     ["brass", "brass"],
   ])("reads %s as %s", (plural, expected) => {
     expect(singular(plural)).toBe(expected);
+  });
+
+  it("folds accents, joined letters and apostrophes", () => {
+    expect(foldWords("Sèvres Røros Œuvre Nell’s")).toEqual(["sevre", "roro", "oeuvre", "nell"]);
   });
 
   it("gives every kind exactly its own category", () => {
@@ -66,6 +70,10 @@ describe("an item's tags", () => {
     ["Walnut jewelry box", "decor"],
     ["Floral print scarf, silk", "scarves"],
     ["Silver napkin rings", "silverware"],
+    ["Oak dining table and four chairs", "tables"],
+    ["Black and white headscarves", "scarves"],
+    ["Still life with a jug", "art"],
+    ["Engraved gold hoops", "jewellery"],
   ])("take the category of “%s” from its main noun", (title, category) => {
     expect(piece(title).categories).toEqual([category]);
   });

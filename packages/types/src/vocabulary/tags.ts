@@ -15,7 +15,7 @@ export interface PieceTags extends Tags {
   kind: Kind | undefined;
 }
 
-const CLAUSE_BREAK = /[,;:(]| [-–—] |\b(?:with|in|on|for|from|by)\b/i;
+const CLAUSE_BREAK = /[,;:(&]| [-–—] |\b(?:with|and|in|on|for|from|by)\b/i;
 const LABEL_CACHE_LIMIT = 10_000;
 const labelCache = new Map<string, Term[]>();
 

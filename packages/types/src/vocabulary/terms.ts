@@ -1,4 +1,5 @@
 import { foldWords } from "./fold.ts";
+import { KIND_WORDS } from "./kind-words.ts";
 import { type Kind, KINDS } from "./kinds.ts";
 import {
   CATEGORIES,
@@ -21,11 +22,15 @@ export interface Term {
   kind?: Kind;
 }
 
-const LONGEST_PHRASE = 3;
 const terms = new Map<string, Term>();
+/** How many words the longest phrase that starts with a word has. */
+const longestFrom = new Map<string, number>();
 
 function define(phrase: string, meaning: Term): void {
-  const key = foldWords(phrase).join(" ");
+  const words = foldWords(phrase);
+  const [first = ""] = words;
+  const key = words.join(" ");
+  longestFrom.set(first, Math.max(words.length, longestFrom.get(first) ?? 0));
   terms.set(key, { ...terms.get(key), ...meaning });
 }
 
@@ -43,23 +48,41 @@ defineAll("material", MATERIAL_WORDS);
 defineAll("category", CATEGORY_WORDS);
 for (const category of CATEGORIES) {
   for (const kind of KINDS[category]) {
-    define(kind, { category, kind });
+    for (const phrase of [kind, ...(KIND_WORDS[kind] ?? [])]) {
+      define(phrase, { category, kind });
+    }
   }
 }
 
-/** The known words and phrases of a text, in order. The longest phrase wins: "art deco" is no art. */
-export function findTerms(text: string): Term[] {
-  const words = foldWords(text);
-  const found: Term[] = [];
-  for (let at = 0; at < words.length; at++) {
-    for (let length = Math.min(LONGEST_PHRASE, words.length - at); length > 0; length--) {
-      const term = terms.get(words.slice(at, at + length).join(" "));
+/** A known phrase, at words `start` up to but not including `end`. */
+export interface Phrase {
+  term: Term;
+  start: number;
+  end: number;
+}
+
+/** The known phrases among folded words, in order. The longest wins: "art deco" is no art. */
+export function findPhrases(words: readonly string[]): Phrase[] {
+  const found: Phrase[] = [];
+  for (let start = 0; start < words.length; start++) {
+    const longest = longestFrom.get(words[start] ?? "") ?? 0;
+    for (let end = Math.min(start + longest, words.length); end > start; end--) {
+      const term = terms.get(words.slice(start, end).join(" "));
       if (term) {
-        found.push(term);
-        at += length - 1;
+        found.push({ term, start, end });
+        start = end - 1;
         break;
       }
     }
   }
   return found;
+}
+
+export function findTerms(text: string): Term[] {
+  return findPhrases(foldWords(text)).map(({ term }) => term);
+}
+
+/** Every folded word that is a known phrase or a part of one. */
+export function vocabularyWords(): string[] {
+  return [...new Set([...terms.keys()].flatMap((phrase) => phrase.split(" ")))];
 }
