@@ -71,6 +71,6 @@ const indexOf = (lexicon: Lexicon): SearchIndex => ({
 });
 
 /** A guide's index, built once and in slices. */
-export const loadSearchIndex = perGuide(async (guide: Guide): Promise<SearchIndex> =>
+export const loadSearchIndex = perGuide(async (guide): Promise<SearchIndex> =>
   indexOf(await runInSlices(readLexicon(guide)))
 );

@@ -40,6 +40,7 @@ export const KINDS = {
     "gloves",
     "sunglasses",
     "watch",
+    "wristwatch",
     "tie",
     "tie clip",
     "hair comb",
