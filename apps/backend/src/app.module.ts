@@ -4,6 +4,10 @@ import { CommonModule } from "./common/common.module.ts";
 import type { Settings } from "./config/settings.ts";
 import { CatalogueModule } from "./domains/catalogue/catalogue.module.ts";
 import { PlatformModule } from "./domains/platform/platform.module.ts";
+import { WebAppModule } from "./domains/platform/web-app.module.ts";
+import { sampleVersion } from "./tools/sample/calendar.ts";
+import { createSampleShow } from "./tools/sample/create-sample-show.ts";
+import { drawSamplePicture } from "./tools/sample/draw-sample-picture.ts";
 
 const AI_MODULES: Type[] = [];
 
@@ -12,7 +16,17 @@ export class AppModule {
   static forRoot(settings: Settings, aiModules = AI_MODULES): DynamicModule {
     return {
       module: AppModule,
-      imports: [CommonModule.forRoot(settings), PlatformModule, CatalogueModule, ...aiModules],
+      imports: [
+        CommonModule.forRoot(settings),
+        PlatformModule,
+        CatalogueModule.forRoot({
+          versionAt: sampleVersion,
+          create: createSampleShow,
+          drawPicture: drawSamplePicture,
+        }),
+        ...aiModules,
+        WebAppModule,
+      ],
     };
   }
 }

@@ -11,14 +11,17 @@ export abstract class Settings {
   abstract readonly modelsDir: string;
   abstract readonly aiRatePerMinute: number;
   abstract readonly proxyHops: number;
+  /** The other hosts that the web build was made to call, if any. */
+  abstract readonly webApiUrl: string | undefined;
+  abstract readonly webMapStyleUrl: string | undefined;
 }
 
 export class SettingsError extends Error {}
 
 const userFolders = envPaths("antique-show-guide", { suffix: "" });
 
-function wholeNumber(min: number, max: number) {
-  const error = `must be a whole number from ${min} to ${max}`;
+function wholeNumber(min: number, max = Infinity) {
+  const error = `must be a whole number ${max < Infinity ? `from ${min} to ${max}` : `of ${min} or more`}`;
   return z
     .string()
     .regex(/^\d+$/, error)
@@ -26,13 +29,17 @@ function wholeNumber(min: number, max: number) {
     .pipe(z.number().min(min, error).max(max, error));
 }
 
+const webAddress = z.url({ protocol: /^https?$/, error: "must be an http or https address" });
+
 const variablesSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3001),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default(userFolders.data),
   MODELS_DIR: z.string().default(resolve(userFolders.cache, "models")),
-  AI_RATE_PER_MINUTE: wholeNumber(1, 1_000_000).default(600),
+  AI_RATE_PER_MINUTE: wholeNumber(1).default(600),
   PROXY_HOPS: wholeNumber(0, 10).default(0),
+  EXPO_PUBLIC_API_URL: webAddress.optional(),
+  EXPO_PUBLIC_MAP_STYLE_URL: webAddress.optional(),
 });
 
 /** A blank variable counts as unset. Throws a `SettingsError` that lists every bad one. */
@@ -55,5 +62,7 @@ export function loadSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     modelsDir: resolve(data.MODELS_DIR),
     aiRatePerMinute: data.AI_RATE_PER_MINUTE,
     proxyHops: data.PROXY_HOPS,
+    webApiUrl: data.EXPO_PUBLIC_API_URL,
+    webMapStyleUrl: data.EXPO_PUBLIC_MAP_STYLE_URL,
   };
 }

@@ -1,7 +1,22 @@
-import { Global, Module } from "@nestjs/common";
+import { type DynamicModule, Module } from "@nestjs/common";
 
+import { CatalogueController } from "./catalogue.controller.ts";
 import { CatalogueService } from "./catalogue.service.ts";
+import { PhotosController } from "./photos.controller.ts";
+import { PhotosService } from "./photos.service.ts";
+import { SampleShow } from "./sample-show.ts";
 
-@Global()
-@Module({ providers: [CatalogueService], exports: [CatalogueService] })
-export class CatalogueModule {}
+@Module({
+  controllers: [CatalogueController, PhotosController],
+  providers: [CatalogueService, PhotosService],
+  exports: [CatalogueService],
+})
+export class CatalogueModule {
+  static forRoot(sample: SampleShow): DynamicModule {
+    return {
+      module: CatalogueModule,
+      global: true,
+      providers: [{ provide: SampleShow, useValue: sample }],
+    };
+  }
+}

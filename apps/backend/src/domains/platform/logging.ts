@@ -2,9 +2,18 @@ import type { Request, Response } from "express";
 import type { Params } from "nestjs-pino";
 import { pino } from "pino";
 
-/** All that is ever logged of a request. A path that matched no route is the visitor's own text. */
+/** These only list the modules and routes as they load. */
+const FRAMEWORK = new Set<unknown>([
+  "InstanceLoader",
+  "NestApplication",
+  "NestFactory",
+  "RouterExplorer",
+  "RoutesResolver",
+]);
+
+/** All that is ever logged of a request. The route's pattern, as a path is the visitor's own text. */
 const summarise = (request: Request, response: Response) => ({
-  call: request.route ? request.path : "unknown",
+  call: (request.route as { path: string } | undefined)?.path,
   status: response.statusCode,
 });
 
@@ -16,6 +25,18 @@ export function logging(): Params<Request, Response> {
         base: null,
         timestamp: pino.stdTimeFunctions.isoTime,
         formatters: { level: (level) => ({ level }) },
+        hooks: {
+          logMethod(entry, write) {
+            const [fields] = entry;
+            if (!(
+              fields instanceof Object &&
+              "context" in fields &&
+              FRAMEWORK.has(fields.context)
+            )) {
+              write.apply(this, entry);
+            }
+          },
+        },
         serializers: { req: () => undefined, res: () => undefined },
         autoLogging: { ignore: (request) => request.method !== "POST" },
         customSuccessObject: (request, response, { responseTime }: { responseTime: number }) => ({

@@ -3,6 +3,11 @@ import { LoggerModule } from "nestjs-pino";
 
 import { HealthController } from "./health.controller.ts";
 import { logging } from "./logging.ts";
+import { ShutdownService } from "./shutdown.service.ts";
 
-@Module({ imports: [LoggerModule.forRoot(logging())], controllers: [HealthController] })
+@Module({
+  imports: [LoggerModule.forRoot(logging())],
+  controllers: [HealthController],
+  providers: [ShutdownService],
+})
 export class PlatformModule {}
