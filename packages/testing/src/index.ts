@@ -1,4 +1,5 @@
 export * from "./builders.ts";
 export * from "./chromium.ts";
 export * from "./fake-backend.ts";
+export * from "./plain-ranking.ts";
 export * from "./walks.ts";

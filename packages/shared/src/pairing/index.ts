@@ -1,2 +1,3 @@
+export * from "./look.ts";
 export * from "./pairing.ts";
 export { FOR_COLOUR, type Metal, METALS, type Occasion, OCCASIONS } from "./table.ts";

@@ -1,0 +1,103 @@
+import { type Category, type Colour, STYLE_MATCH_CATEGORIES } from "@antique-show/types";
+
+import type { Guide } from "../guide/index.ts";
+import { METALS } from "../pairing/index.ts";
+import { colourMask } from "./masks.ts";
+import { rankPieces } from "./rank.ts";
+import type { Match, Search } from "./search.ts";
+
+const NEUTRALS: readonly Colour[] = ["black", "white", "grey", "cream", "beige", "brown", "navy"];
+const METAL_MASK = colourMask(METALS);
+const FEWEST_PIECES = 2;
+
+interface Option {
+  match: Match;
+  metals: number;
+  /** Its strong colours that the outfit did not ask for. */
+  accents: number;
+}
+
+/** One place in the look: the piece in it, and all the results that could take it. */
+export interface Slot extends Option {
+  category: Category;
+  options: readonly Option[];
+}
+
+/** A jewel, a scarf and an accessory that go together. A place that nothing can fill is left out. */
+export type Ensemble = readonly Slot[];
+
+/** Two pieces clash when one is all gold and the other all silver, or each adds its own colour. */
+function goTogether(a: Option, b: Option): boolean {
+  const agree = (x: number, y: number) => x === 0 || y === 0 || (x & y) !== 0;
+  return a.match.id !== b.match.id && agree(a.metals, b.metals) && agree(a.accents, b.accents);
+}
+
+/** The options that go with all the others, best first, but those at the same venues before them. */
+function companions(options: readonly Option[], others: Ensemble): Option[] {
+  const venues = others.map(({ match }) => match.vendor.venueId);
+  const near: Option[] = [];
+  const far: Option[] = [];
+  for (const option of options) {
+    if (others.every((other) => goTogether(option, other))) {
+      (venues.includes(option.match.vendor.venueId) ? near : far).push(option);
+    }
+  }
+  return near.concat(far);
+}
+
+export function venueIdsOf(ensemble: Ensemble): string[] {
+  return [...new Set(ensemble.map(({ match }) => match.vendor.venueId))];
+}
+
+/** A whole look beats a part of one, a shorter walk a longer, and then the score decides. */
+function merit(ensemble: Ensemble): number {
+  const score = ensemble.reduce((sum, { match }) => sum + match.score, 0);
+  return ensemble.length * 100 - venueIdsOf(ensemble).length * 10 + score;
+}
+
+/** The best look from the results of each category, under her other filters. */
+export function ensembleFor(guide: Guide, search: Search): Ensemble | undefined {
+  const quiet = colourMask([...NEUTRALS, ...METALS, ...search.query.colours]);
+  const places = STYLE_MATCH_CATEGORIES.map((category) => {
+    const filters = { ...search.filters, categories: [category] };
+    const options = rankPieces(guide, { ...search, filters }).map((match) => {
+      const colours = colourMask(match.tags.colours);
+      return { match, metals: colours & METAL_MASK, accents: colours & ~quiet };
+    });
+    return { category, options };
+  });
+  const [first, ...rest] = places.filter(({ options }) => options.length > 0);
+
+  let best: Ensemble = [];
+  for (const anchor of first?.options.map((option) => ({ ...first, ...option })) ?? []) {
+    const ensemble = [anchor];
+    for (const place of rest) {
+      const [option] = companions(place.options, ensemble);
+      if (option) {
+        ensemble.push({ ...place, ...option });
+      }
+    }
+    if (merit(ensemble) > merit(best)) {
+      best = ensemble;
+    }
+  }
+  return best.length >= FEWEST_PIECES ? best : undefined;
+}
+
+/** The look with the next piece that suits the others in `slot`, or undefined if there is none. */
+export function swapPiece(ensemble: Ensemble, slot: Slot): Ensemble | undefined {
+  const others = ensemble.filter((other) => other !== slot);
+  const options = companions(slot.options, others);
+  const at = options.findIndex(({ match }) => match === slot.match);
+  const next = options[(at + 1) % options.length];
+  return next && next.match !== slot.match
+    ? ensemble.map((other) => (other === slot ? { ...slot, ...next } : other))
+    : undefined;
+}
+
+/** The sum of the marked prices, and how many pieces have none. */
+export function totalOf(ensemble: Ensemble): { amount: number; unpriced: number } {
+  const prices = ensemble.flatMap(({ match }) => match.item?.price ?? []);
+  const cents = prices.reduce((sum, price) => sum + Math.round(price * 100), 0);
+  return { amount: cents / 100, unpriced: ensemble.length - prices.length };
+}
