@@ -1,4 +1,4 @@
-import { type Guide, perGuide } from "../guide/index.ts";
+import { perGuide } from "../guide/index.ts";
 import { type Lexicon, readLexicon, type SearchHit } from "./lexicon.ts";
 import { type Clause, readQuery } from "./query.ts";
 
