@@ -1,6 +1,6 @@
-import { parentPort, SHARE_ENV, Worker } from "node:worker_threads";
+import { SHARE_ENV, Worker } from "node:worker_threads";
 
-type Reply<Output> = { output: Output } | { error: unknown };
+export type Reply<Output> = { output: Output } | { error: unknown };
 
 interface Waiter<Output> {
   resolve: (output: Output) => void;
@@ -12,7 +12,7 @@ const BUILT_CODE = new URL("../../../dist/", import.meta.url);
 
 /** A thread that loads a model, then answers calls in order. Its script calls `serveCalls`. */
 export class ModelWorker<Input, Output> {
-  /** Settles with the cause once the thread has ended, however it ended. */
+  /** Gives the cause once the thread has ended, however it ended. */
   readonly ended: Promise<Error>;
   private readonly waiters: Waiter<Output>[] = [];
   private endedBy: Error | undefined;
@@ -33,48 +33,37 @@ export class ModelWorker<Input, Output> {
     });
   }
 
-  /** @param script A path under `dist`, such as "domains/analysis/siglip/siglip.worker.js". */
-  static start<Input, Output>(
+  /**
+   * Resolves once the model has loaded.
+   * @param script A path under `dist`, such as "domains/analysis/analysis.worker.js".
+   * @param signal Stops the thread, loaded or not.
+   */
+  static async start<Input, Output>(
     script: string | URL,
-    workerData: unknown
-  ): ModelWorker<Input, Output> {
+    workerData: unknown,
+    signal: AbortSignal
+  ): Promise<ModelWorker<Input, Output>> {
+    signal.throwIfAborted();
     // Without a shared environment, the native library would not see its telemetry switch.
-    return new ModelWorker(new Worker(new URL(script, BUILT_CODE), { workerData, env: SHARE_ENV }));
+    const thread = new Worker(new URL(script, BUILT_CODE), { workerData, env: SHARE_ENV });
+    // The thread ends itself: terminating it inside native code can abort the whole process.
+    const stop = () => thread.postMessage("stop");
+    signal.addEventListener("abort", stop);
+    thread.once("exit", () => signal.removeEventListener("abort", stop));
+
+    const worker = new ModelWorker<Input, Output>(thread);
+    await worker.nextReply();
+    return worker;
   }
 
-  /** Waits for the model to load, and rejects if it cannot. */
   call(input: Input): Promise<Output> {
-    return new Promise((resolve, reject) => {
-      if (this.endedBy) {
-        throw this.endedBy;
-      }
-      this.thread.postMessage({ input });
-      this.waiters.push({ resolve, reject });
-    });
+    this.thread.postMessage({ input });
+    return this.nextReply();
   }
 
-  /** Lets the calls in hand finish, since ending a thread inside native code aborts the process. */
-  async stop(): Promise<void> {
-    this.thread.postMessage(null);
-    await this.ended;
+  private nextReply(): Promise<Output> {
+    return this.endedBy
+      ? Promise.reject(this.endedBy)
+      : new Promise((resolve, reject) => this.waiters.push({ resolve, reject }));
   }
-}
-
-/** The thread's side of a `ModelWorker`. */
-export function serveCalls(answer: (input: never) => Promise<unknown>): void {
-  const port = parentPort;
-  let turn = Promise.resolve();
-  port?.on("message", (message: { input: never } | null) => {
-    turn = turn.then(async () => {
-      if (!message) {
-        port.close();
-        return;
-      }
-      try {
-        port.postMessage({ output: await answer(message.input) });
-      } catch (error) {
-        port.postMessage({ error });
-      }
-    });
-  });
 }

@@ -9,15 +9,31 @@ const runtime = await import("onnxruntime-node");
 export const { Tensor } = runtime;
 export type Session = InferenceSession;
 
-/** A session's `run()` blocks its thread, so a server calls it from a `ModelWorker`. */
+/**
+ * A session's `run()` blocks its thread, so a server calls it from a `ModelWorker`.
+ * @param model An ONNX file's path, or a graph with the folder that holds the weights it points at.
+ */
 export function openSession(
-  path: string,
-  options: InferenceSession.SessionOptions = {}
+  model: string | { graph: Uint8Array; weightsFolder: string }
 ): Promise<Session> {
-  return runtime.InferenceSession.create(path, {
-    intraOpNumThreads: usableCores(),
-    // Spinning threads would take the cores from the web server between passes.
-    extra: { session: { intra_op: { allow_spinning: "0" } } },
+  // Spinning threads would take the cores from the web server between passes.
+  const session = { intra_op: { allow_spinning: "0" } };
+  const options = { intraOpNumThreads: usableCores(), extra: { session } };
+  if (typeof model === "string") {
+    return runtime.InferenceSession.create(model, options);
+  }
+  const weights = { model_external_initializers_file_folder_path: model.weightsFolder };
+  return runtime.InferenceSession.create(model.graph, {
     ...options,
+    extra: { session: { ...session, ...weights } },
   });
+}
+
+/** One of a run's outputs, as the numbers of a float tensor. */
+export function floatsOf(outputs: InferenceSession.ReturnType, name: string): Float32Array {
+  const data = outputs[name]?.data;
+  if (!(data instanceof Float32Array)) {
+    throw new Error(`The model has no float output called ${name}`);
+  }
+  return data;
 }
