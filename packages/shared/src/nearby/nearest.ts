@@ -1,25 +1,11 @@
-import {
-  type Category,
-  type Point,
-  readVendorTags,
-  type Vendor,
-  type Venue,
-} from "@antique-show/types";
+import type { Point, Vendor, Venue } from "@antique-show/types";
 
-import { bearingBetween, compareBooths, distanceBetween } from "../geo/index.ts";
-import { groupBy, type Guide, perGuide } from "../guide/index.ts";
-import { isOpen, type OpenState, openStateOf, type ShowTime } from "../hours/index.ts";
-import { indexPoints } from "./point-index.ts";
+import { bearingBetween, distanceBetween } from "../geo/index.ts";
+import type { Guide } from "../guide/index.ts";
+import { type OpenState, openStateOf, type ShowTime } from "../hours/index.ts";
+import { type Pitch, type ShortlistFilters, shortlistOf, type VendorIds } from "./shortlist.ts";
 
-type VendorIds = Pick<ReadonlySet<string>, "has">;
-
-export interface NearbyFilters {
-  category?: Category;
-  openNow?: boolean;
-  /** Keeps only these vendors. */
-  saved?: VendorIds;
-  /** Keeps only these vendors. */
-  matching?: VendorIds;
+export interface NearbyFilters extends ShortlistFilters {
   /** Leaves these vendors out. */
   visited?: VendorIds;
 }
@@ -43,72 +29,33 @@ export interface NearbyVendor extends Leg {
   open: OpenState;
 }
 
-/** Vendors with no position of their own all stand on their venue's point. */
-interface Pitch extends Point {
-  vendors: Vendor[];
-}
-
 export function legBetween(from: Point, to: Point): Leg {
   return { distance: distanceBetween(from, to), bearing: bearingBetween(from, to) };
 }
 
-function indexPitches(vendors: readonly Vendor[]) {
-  const pitches: Pitch[] = [];
-  for (const group of groupBy(vendors, ({ lat, lon }) => `${lat} ${lon}`).values()) {
-    const [first] = group.sort((a, b) => compareBooths(a.booth, b.booth));
-    if (first) {
-      pitches.push({ lat: first.lat, lon: first.lon, vendors: group });
-    }
-  }
-  return indexPoints(pitches);
-}
-
-export const pitchIndexOf = perGuide((guide) => indexPitches(guide.vendors));
-
-const vendorsByCategory = perGuide((guide) => {
-  const sellers = new Map<Category, Set<Vendor>>();
-  for (const vendor of guide.vendors) {
-    for (const category of readVendorTags(vendor).categories) {
-      sellers.set(category, (sellers.get(category) ?? new Set<Vendor>()).add(vendor));
-    }
-  }
-  return sellers;
-});
-
-/** The categories that some vendor sells. */
-export function categoriesOnSale(guide: Guide): Category[] {
-  return [...vendorsByCategory(guide).keys()].sort();
-}
-
-function toPredicate(guide: Guide, { time, filters }: NearbyQuery) {
-  const { category, openNow, saved, matching, visited } = filters;
-  const sellers = category && (vendorsByCategory(guide).get(category) ?? new Set());
-  const openVenues = openNow
-    ? new Set(guide.venues.filter((venue) => isOpen(openStateOf(venue, time))).map(({ id }) => id))
-    : undefined;
-  return (vendor: Vendor) =>
-    (!saved || saved.has(vendor.id)) &&
-    (!matching || matching.has(vendor.id)) &&
-    (!sellers || sellers.has(vendor)) &&
-    (!openVenues || openVenues.has(vendor.venueId)) &&
-    !visited?.has(vendor.id);
+export function measureVendor(
+  guide: Guide,
+  vendor: Vendor,
+  { from, time }: Pick<NearbyQuery, "from" | "time">
+): NearbyVendor {
+  const venue = guide.venueOf(vendor);
+  const { distance, bearing } = legBetween(from, vendor);
+  return { vendor, venue, distance, bearing, open: openStateOf(venue, time) };
 }
 
 /** The nearest vendors of those that pass the filters. Those on one point go in booth order. */
 export function findNearby(guide: Guide, query: NearbyQuery): NearbyVendor[] {
-  const { from, time, count } = query;
-  const passes = toPredicate(guide, query);
-  const pitches = pitchIndexOf(guide).nearest(from, count, ({ vendors }) => vendors.some(passes));
+  const { from, time, count, filters } = query;
+  const isUnvisited = ({ id }: Vendor) => !filters.visited?.has(id);
+  const hasUnvisited = filters.visited && ((pitch: Pitch) => pitch.vendors.some(isUnvisited));
   const rows: NearbyVendor[] = [];
-  for (const pitch of pitches) {
-    const { distance, bearing } = legBetween(from, pitch);
+  for (const pitch of shortlistOf(guide, filters, time).nearest(from, count, hasUnvisited)) {
     for (const vendor of pitch.vendors) {
       if (rows.length === count) {
         return rows;
       }
-      if (passes(vendor)) {
-        const venue = guide.venueOf(vendor);
-        rows.push({ vendor, venue, distance, bearing, open: openStateOf(venue, time) });
+      if (isUnvisited(vendor)) {
+        rows.push(measureVendor(guide, vendor, query));
       }
     }
   }

@@ -2,8 +2,8 @@ import type { Essential, EssentialKind, Point, Venue } from "@antique-show/types
 
 import { distanceBetween } from "../geo/index.ts";
 import { type Guide, perGuide } from "../guide/index.ts";
-import { pitchIndexOf } from "./nearest.ts";
 import { indexPoints } from "./point-index.ts";
+import { pitchIndexOf } from "./shortlist.ts";
 
 const AT_VENUE_M = 50;
 /** About 40 minutes on foot from the closest booth. */
