@@ -19,7 +19,7 @@ interface Options {
   /** The AI modules to load; none by default. */
   modules?: Type[];
   /** Published before the start. With none, the sample show is served. */
-  catalogue?: Catalogue;
+  catalogue?: Catalogue | string;
   env?: NodeJS.ProcessEnv;
   override?: (builder: TestingModuleBuilder) => TestingModuleBuilder;
 }
