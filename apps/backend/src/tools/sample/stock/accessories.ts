@@ -60,7 +60,7 @@ export const ACCESSORIES = {
   fedora: {
     kind: "fedora",
     styles: ["classic", "mid-century", "formal", "industrial", "casual"],
-    media: ["felt", "straw"],
+    media: ["hatFelt", "straw"],
     price: [45, 190],
     trim: "pattern",
     menswear: true,
@@ -69,7 +69,7 @@ export const ACCESSORIES = {
     kind: "hat",
     noun: "cowboy hat",
     styles: ["western", "rustic"],
-    media: ["felt", "straw"],
+    media: ["hatFelt", "straw"],
     price: [70, 340],
     menswear: true,
   },
@@ -103,9 +103,8 @@ export const ACCESSORIES = {
   },
   wristwatch: {
     kind: "wristwatch",
-    noun: "strap wristwatch",
     styles: ["classic", "minimalist", "mid-century", "art-deco", "industrial", "casual", "formal"],
-    media: ["leather"],
+    media: ["strap"],
     price: [95, 780],
     trim: "metal",
     menswear: true,

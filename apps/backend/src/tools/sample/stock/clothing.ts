@@ -18,6 +18,7 @@ export const CLOTHING = {
   },
   kimono: {
     kind: "kimono",
+    noun: "robe",
     styles: ["asian", "bohemian", "art-deco"],
     media: ["silk"],
     price: [90, 420],

@@ -16,7 +16,7 @@ export const LOOKS: Record<Style, Look> = {
     palette: ["white", "cream", "beige", "brown", "blue"],
   },
   rustic: {
-    eras: ["Rustic", "1930s lodge", "Hill Country"],
+    eras: ["Rustic", "1930s", "Hill Country"],
     kin: ["farmhouse", "western", "industrial"],
     palette: ["brown", "beige", "green", "red"],
   },
@@ -81,7 +81,7 @@ export const LOOKS: Record<Style, Look> = {
     palette: ["gold", "black", "silver", "pink"],
   },
   romantic: {
-    eras: ["1930s", "1940s", "Sweetheart"],
+    eras: ["1920s", "1930s", "1940s"],
     kin: ["victorian", "french", "bohemian"],
     palette: ["pink", "cream", "white", "purple"],
   },
@@ -96,7 +96,7 @@ export const LOOKS: Record<Style, Look> = {
     palette: ["red", "blue", "yellow", "green"],
   },
   asian: {
-    eras: ["Japanese", "Chinese export", "Chinoiserie"],
+    eras: ["Chinese export", "Chinoiserie", "1930s Shanghai"],
     kin: ["art-deco", "classic", "bohemian"],
     palette: ["red", "green", "blue", "black"],
   },

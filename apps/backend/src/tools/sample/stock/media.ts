@@ -14,7 +14,7 @@ export interface Medium {
 const DYES = {
   black: "black",
   white: "white",
-  grey: "dove grey",
+  grey: "grey",
   cream: "ivory",
   beige: "camel",
   brown: "chocolate",
@@ -120,6 +120,18 @@ export const MEDIA = {
   sequin: { ...dyed("sequin", 1.1, "sequinned", LUSTRES), never: EARLY },
   wool: dyed("wool", 1),
   felt: dyed("wool", 1, "felt"),
+  hatFelt: {
+    material: "wool",
+    worth: 1.2,
+    words: {
+      black: "black felt",
+      grey: "grey felt",
+      beige: "fawn felt",
+      brown: "brown felt",
+      cream: "silverbelly felt",
+      navy: "navy felt",
+    },
+  },
   cotton: dyed("cotton", 0.7),
   linen: dyed("linen", 0.9),
   denim: { material: "denim", worth: 0.8, words: { blue: "faded denim", navy: "indigo denim" } },
@@ -129,6 +141,20 @@ export const MEDIA = {
     brown: "cognac",
     red: "oxblood",
   }),
+  strap: {
+    material: "leather",
+    worth: 1.2,
+    words: {
+      black: "black-strap",
+      brown: "cognac-strap",
+      beige: "tan-strap",
+      navy: "navy-strap",
+      green: "green-strap",
+      red: "oxblood-strap",
+      grey: "grey-strap",
+      white: "white-strap",
+    },
+  },
   hide: {
     material: "leather",
     worth: 1.3,

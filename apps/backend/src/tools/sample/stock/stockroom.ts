@@ -70,19 +70,23 @@ export function stockroom(random: Random, shapes: readonly Shape[], style: Style
     const { shape, finishes } = nextRange();
     const design = DESIGNS[shape];
     const category = categoryOfKind(design.kind);
-    const wanted = WEARABLE_CATEGORIES.includes(category) ? [nextColour()] : ["brown", ...palette];
-    const fitting = finishes.filter(({ colour }) => wanted.includes(colour));
+    const wanted = WEARABLE_CATEGORIES.includes(category) ? [nextColour()] : palette;
+    const fitting = finishes.filter(
+      ({ colour, medium }) =>
+        wanted.includes(colour) || (colour === "brown" && medium.material === "wood")
+    );
     const { medium, colour, word } = random.pick(fitting.length > 0 ? fitting : finishes);
     const colours = [colour, ...trimColours(random, design, style, colour)];
     const isBoth = otherStyle && mediaFor(shape, otherStyle).includes(medium) && random.chance(0.6);
+    const { material, worth } = medium;
     const [low, high] = design.price;
-    const dollars = low * (high / low) ** random.next() * medium.worth;
+    const dollars = low * (high / low) ** random.next() * worth;
     return {
       title: `${random.pick(eras)} ${word} ${design.noun ?? design.kind}`,
-      tags: [style, ...(isBoth ? [otherStyle] : []), medium.material, design.kind, category],
+      tags: [style, ...(isBoth ? [otherStyle] : []), material, design.kind, category],
       colours,
       price: random.chance(UNPRICED_SHARE) ? null : ticketPrice(dollars),
-      photoUrl: pictureUrl({ shape, colours, variant: random.below(VARIANTS) }),
+      photoUrl: pictureUrl({ shape, material, colours, variant: random.below(VARIANTS) }),
     };
   };
 }
