@@ -30,7 +30,7 @@ async function start(settings: Settings): Promise<void> {
   });
   app.useLogger(app.get(Logger));
   configureHttp(app);
-  app.enableShutdownHooks(["SIGINT", "SIGTERM"]);
+  app.enableShutdownHooks(["SIGINT", "SIGTERM"], { useProcessExit: true });
   await app.listen(settings.port, settings.host).catch(async (error: unknown) => {
     await app.close();
     throw explainListenError(error, settings);

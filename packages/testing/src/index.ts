@@ -1,3 +1,4 @@
+export * from "./backend-process.ts";
 export * from "./builders.ts";
 export * from "./chromium.ts";
 export * from "./fake-backend.ts";
