@@ -8,7 +8,7 @@ import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, relative, sep } from "node:path";
 
-import { build, install, manifestOf, root, run } from "./workspace.js";
+import { build, install, manifestOf, pnpm, root } from "./workspace.js";
 
 const output = join(root, "dist");
 
@@ -30,8 +30,8 @@ function copyBackend() {
   const staging = mkdtempSync(join(tmpdir(), "antique-show-"));
   // A flat tree of real folders, since a tarball keeps no links.
   const layout = "--config.inject-workspace-packages=true --config.node-linker=hoisted";
-  run(
-    `pnpm --filter=@antique-show/backend deploy --prod --prefer-offline ${layout} "${staging}"`,
+  pnpm(
+    `--filter=@antique-show/backend deploy --prod --prefer-offline ${layout} "${staging}"`,
     "progress"
   );
   cpSync(staging, join(output, "backend"), {

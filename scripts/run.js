@@ -2,7 +2,7 @@
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 
-import { build, install, root, run } from "./workspace.js";
+import { build, install, pnpm, root, run } from "./workspace.js";
 
 /**
  * Runs in this process, so that signals reach the program, and in the folder where npm was called.
@@ -45,11 +45,11 @@ const tasks = {
     return launch("bench/dist/main.js");
   },
   test() {
-    run("turbo run test --concurrency=1");
+    pnpm("exec turbo run test --concurrency=1");
   },
   typecheck() {
     run("tsc");
-    run("turbo run typecheck");
+    pnpm("exec turbo run typecheck");
   },
   lint() {
     run("prettier --check .");

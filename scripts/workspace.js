@@ -25,34 +25,51 @@ const env = {
   npm_config_location: undefined,
 };
 
+const options = { cwd: root, env, shell: true };
+
+/** Where a tool's stdout goes. Progress goes to stderr, which leaves stdout to the task. */
+const STDOUT = /** @type {const} */ ({ results: 1, progress: 2, errors: "ignore" });
+
 /**
  * Runs one of the workspace's tools, and ends this process if it fails.
  * @param {string} command
- * @param {"results" | "progress"} prints Progress goes to stderr, leaving stdout to the task.
+ * @param {keyof typeof STDOUT} prints
  */
 export function run(command, prints = "results") {
   const { status } = spawnSync(command, {
-    cwd: root,
-    env,
-    shell: true,
-    stdio: ["inherit", prints === "results" ? "inherit" : 2, "inherit"],
+    ...options,
+    stdio: ["inherit", STDOUT[prints], "inherit"],
   });
   if (status !== 0) {
     process.exit(status ?? 1);
   }
 }
 
+/**
+ * npx supplies the pinned pnpm, and puts it on the PATH for turbo.
+ * @param {string} command
+ * @param {keyof typeof STDOUT} [prints]
+ */
+export function pnpm(command, prints) {
+  run(`npx --yes --prefer-offline ${manifestOf(".").packageManager} ${command}`, prints);
+}
+
 export function install() {
   const installed = "node_modules/.pnpm/lock.yaml";
   if (!existsSync(join(root, installed)) || read(installed) !== read("pnpm-lock.yaml")) {
-    const pnpm = `npx --yes --prefer-offline ${manifestOf(".").packageManager}`;
-    const options = "--frozen-lockfile --prod=false --config.confirmModulesPurge=false";
-    run(`${pnpm} install ${options}`, "progress");
+    pnpm("install --frozen-lockfile --prod=false --config.confirmModulesPurge=false", "progress");
   }
 }
 
 /** @param {string[]} names */
 export function build(...names) {
   const filters = names.map((name) => `--filter=@antique-show/${name}`).join(" ");
-  run(`turbo run build ${filters} --output-logs=errors-only`, "progress");
+  const turbo = `turbo run build ${filters} --output-logs=errors-only`;
+  const plan = spawnSync(`${turbo} --dry=json`, { ...options, encoding: "utf8" });
+  if (plan.status === 0 && !plan.stdout.includes('"MISS"')) {
+    // Restoring from the cache needs no pnpm, which takes seconds to start, and has no news.
+    run(turbo, "errors");
+  } else {
+    pnpm(`exec ${turbo}`, "progress");
+  }
 }
