@@ -12,7 +12,7 @@ const query = {
 };
 
 /** Each piece is written "colour kind", and is at the barn unless it ends in "afar". */
-function lookFrom(names, { prices = [], filters } = {}) {
+function lookFrom(names, { prices = [], filters, surroundings } = {}) {
   const items = names.map((id, at) => {
     const [colour, kind, afar] = id.split(" ");
     const vendorId = afar ? "v2" : "v1";
@@ -21,7 +21,7 @@ function lookFrom(names, { prices = [], filters } = {}) {
   const venues = [aVenue(), aVenue({ id: "p2" })];
   const vendors = [aVendor(), aVendor({ id: "v2", venueId: "p2" })];
   const guide = createGuide(aCatalogue({ items, vendors, venues }));
-  return ensembleFor(guide, { mode: "style", query, filters });
+  return ensembleFor(guide, { mode: "style", query, filters, surroundings });
 }
 
 const ids = (ensemble) => ensemble.map(({ match }) => match.id);
@@ -30,6 +30,14 @@ it("keeps to one venue, even past a better piece", () => {
   const look = lookFrom(["silver ring afar", "brown ring", "black scarf", "black hat"]);
   expect(ids(look)).toEqual(["brown ring", "black scarf", "black hat"]);
   expect(venueIdsOf(look)).toEqual(["p1"]);
+});
+
+it("prefers an open venue, and the nearer of two equal looks", () => {
+  const pieces = ["black scarf", "black hat", "black scarf afar", "black hat afar"];
+  const venuesWith = (surroundings) => venueIdsOf(lookFrom(pieces, { surroundings }));
+  const metresTo = ({ id }) => (id === "v1" ? 5000 : 50);
+  expect(venuesWith({ isOpen: () => true, metresTo })).toEqual(["p2"]);
+  expect(venuesWith({ isOpen: ({ id }) => id === "v1", metresTo })).toEqual(["p1"]);
 });
 
 it("walks to a second venue rather than mix metals or strong colours", () => {

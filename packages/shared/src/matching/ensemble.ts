@@ -9,6 +9,8 @@ import type { Match, Search } from "./search.ts";
 const NEUTRALS: readonly Colour[] = ["black", "white", "grey", "cream", "beige", "brown", "navy"];
 const METAL_MASK = colourMask(METALS);
 const FEWEST_PIECES = 2;
+const SCORE_PER_KM = 0.01;
+const FAR_KM = 20;
 
 interface Option {
   match: Match;
@@ -49,10 +51,15 @@ export function venueIdsOf(ensemble: Ensemble): string[] {
   return [...new Set(ensemble.map(({ match }) => match.vendor.venueId))];
 }
 
-/** A whole look beats a part of one, a shorter walk a longer, and then the score decides. */
-function merit(ensemble: Ensemble): number {
-  const score = ensemble.reduce((sum, { match }) => sum + match.score, 0);
-  return ensemble.length * 100 - venueIdsOf(ensemble).length * 10 + score;
+/** Wholeness counts most, then open booths, then few venues, then the score less the journey. */
+function meritOf(ensemble: Ensemble, { surroundings }: Search): number {
+  let sum = -10 * venueIdsOf(ensemble).length;
+  for (const { match } of ensemble) {
+    const isShut = surroundings?.isOpen(match.vendor) === false;
+    const km = Math.min(FAR_KM, (surroundings?.metresTo?.(match.vendor) ?? 0) / 1000);
+    sum += 1000 - (isShut ? 100 : 0) + match.score - km * SCORE_PER_KM;
+  }
+  return sum;
 }
 
 /** The best look from the results of each category, under her other filters. */
@@ -68,7 +75,7 @@ export function ensembleFor(guide: Guide, search: Search): Ensemble | undefined 
   });
   const [first, ...rest] = places.filter(({ options }) => options.length > 0);
 
-  let best: Ensemble = [];
+  let best: { ensemble: Ensemble; merit: number } = { ensemble: [], merit: 0 };
   for (const anchor of first?.options.map((option) => ({ ...first, ...option })) ?? []) {
     const ensemble = [anchor];
     for (const place of rest) {
@@ -77,11 +84,12 @@ export function ensembleFor(guide: Guide, search: Search): Ensemble | undefined 
         ensemble.push({ ...place, ...option });
       }
     }
-    if (merit(ensemble) > merit(best)) {
-      best = ensemble;
+    const merit = meritOf(ensemble, search);
+    if (merit > best.merit) {
+      best = { ensemble, merit };
     }
   }
-  return best.length >= FEWEST_PIECES ? best : undefined;
+  return best.ensemble.length >= FEWEST_PIECES ? best.ensemble : undefined;
 }
 
 /** The look with the next piece that suits the others in `slot`, or undefined if there is none. */

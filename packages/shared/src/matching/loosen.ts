@@ -1,11 +1,18 @@
 import type { Guide } from "../guide/index.ts";
-import { type Choices, type Look, reviseLook, type Revision } from "../pairing/index.ts";
+import {
+  type Choices,
+  correctTag,
+  type Look,
+  reviseLook,
+  type Revision,
+} from "../pairing/index.ts";
 import { rankMatches } from "./rank.ts";
 import type { Filters, Surroundings } from "./search.ts";
 
 const MOST_OFFERS = 3;
 const FILTERS = ["categories", "budget", "openNow", "nearby"] as const;
 const CHOICES = ["contrast", "occasion", "metal"] as const;
+const TAG_FIELDS = ["style", "colours"] as const;
 
 type Change =
   | { drop: "filter"; name: keyof Filters; filters: Filters }
@@ -16,14 +23,8 @@ type Change =
 /** One thing to let go of, and how many rows that would bring. */
 export type Loosening = Change & { rows: number };
 
-function singleChanges({ seen, choices }: Look, filters: Filters): Change[] {
-  const withoutTag = (name: string): Revision => ({
-    seen: {
-      ...seen,
-      style: seen.style.filter((word) => word !== name),
-      colours: seen.colours.filter((word) => word !== name),
-    },
-  });
+function singleChanges(look: Look, filters: Filters): Change[] {
+  const { seen, choices } = look;
   return [
     ...FILTERS.filter((name) => filters[name] !== undefined).map((name): Change => ({
       drop: "filter",
@@ -35,11 +36,13 @@ function singleChanges({ seen, choices }: Look, filters: Filters): Change[] {
       name,
       revision: { choices: { ...choices, [name]: undefined } },
     })),
-    ...[...seen.style, ...seen.colours].map((name): Change => ({
-      drop: "tag",
-      name,
-      revision: withoutTag(name),
-    })),
+    ...TAG_FIELDS.flatMap((field) =>
+      seen[field].map((name): Change => ({
+        drop: "tag",
+        name,
+        revision: correctTag(look, { field, from: name }),
+      }))
+    ),
   ];
 }
 
@@ -62,4 +65,11 @@ export function looseningsFor(
       .filter(({ rows }) => rows > 0);
   const single = helpful(singleChanges(look, filters)).slice(0, MOST_OFFERS);
   return single.length > 0 ? single : helpful([{ drop: "filters", filters: {} }]);
+}
+
+/** Visual search opens on the kind of piece that it saw, unless the show has none. */
+export function openingFilters(guide: Guide, { mode, query }: Look): Filters {
+  const filters = { categories: query.categories.slice(0, 1) };
+  const narrows = mode === "visual" && filters.categories.length > 0;
+  return narrows && rankMatches(guide, { mode, query, filters }).length > 0 ? filters : {};
 }
