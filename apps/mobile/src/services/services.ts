@@ -1,0 +1,33 @@
+import { createContext, use } from "react";
+
+import type { Api } from "./api/api";
+import type { CatalogueFiles } from "./catalogueFiles/catalogueFiles";
+import type { Clock } from "./clock/clock";
+import type { Database } from "./database/database";
+import type { Flag } from "./flags/flag";
+import type { LocationService } from "./location/location";
+import type { PhotoService } from "./photos/photos";
+import type { SystemSettings } from "./systemSettings/systemSettings";
+
+/** Everything outside the app. Tests hand in fakes. */
+export interface Services {
+  api: Api;
+  catalogueFiles: CatalogueFiles;
+  clock: Clock;
+  database: Database;
+  foreground: Flag;
+  location: LocationService;
+  online: Flag;
+  photos: PhotoService;
+  systemSettings: SystemSettings;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error("useServices needs a ServicesContext");
+  }
+  return services;
+}
