@@ -1,0 +1,20 @@
+export const strings = {
+  writeFailed: "Couldn't save that. Free some space on this device and try again.",
+  needsConnection: "Needs connection",
+  noSettingsPage: "Change this in your browser's settings for this site.",
+  save: (name: string) => `Save ${name}`,
+  unsave: (name: string) => `Unsave ${name}`,
+  removeNote: {
+    title: "Delete your note too?",
+    message: (name: string) => `Removing the heart from ${name} deletes the note you wrote.`,
+    confirm: "Remove",
+  },
+  addToMustVisit: (name: string) => `Add ${name} to Must-visit`,
+  removeFromMustVisit: (name: string) => `Remove ${name} from Must-visit`,
+  noLongerListed: "No longer listed",
+  notInGuide: "This is not in the show guide now. Anything you saved is still in Saved.",
+  booth: (booth: string) => `Booth ${booth}`,
+  venueCategories: { shopping: "Shopping", dining: "Dining", lodging: "Lodging" },
+  vendorCount: (count: number) =>
+    `${count.toLocaleString("en-US")} vendor${count === 1 ? "" : "s"}`,
+};
