@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+
+import { Entrance, LinkRow, Screen, ScreenScroll, Section, space } from "@/design-system";
+import type { ScreenProps } from "@/navigation/routes";
+import { useGuide } from "@/shared/catalogue/useGuide";
+import { strings as shared } from "@/shared/strings";
+
+import { PhotoTools } from "../components/PhotoTools";
+import { SearchBox } from "../components/SearchBox";
+import { ShowHeading } from "../components/ShowHeading";
+import { strings } from "../strings";
+
+export function DiscoverScreen({ navigation }: ScreenProps<"Discover">) {
+  const { venues, vendors } = useGuide();
+  return (
+    <Screen>
+      <ScreenScroll>
+        <Entrance style={styles.top}>
+          <ShowHeading />
+          <SearchBox onPress={() => navigation.navigate("Search")} />
+        </Entrance>
+        <Entrance order={1}>
+          <Section title={strings.fromPhoto}>
+            <PhotoTools onOpen={(mode) => navigation.navigate("PhotoPicker", { mode })} />
+          </Section>
+        </Entrance>
+        <Entrance order={2} style={styles.links}>
+          <LinkRow
+            icon="creation-outline"
+            title={strings.ask}
+            caption={strings.askCaption}
+            onPress={() => navigation.navigate("Assistant")}
+          />
+          <LinkRow
+            icon="barn"
+            title={strings.venues}
+            caption={strings.venuesCaption(venues.length, shared.vendorCount(vendors.length))}
+            onPress={() => navigation.navigate("Venues")}
+          />
+        </Entrance>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ top: { gap: space.lg }, links: { gap: space.md } });

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from "@/design-system";
+
+export function MapScreen() {
+  return <Screen header={<TabHeader title="Map" />} />;
+}

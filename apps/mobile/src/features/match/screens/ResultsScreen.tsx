@@ -1,0 +1,5 @@
+import { BackHeader, Screen } from "@/design-system";
+
+export function ResultsScreen() {
+  return <Screen header={<BackHeader title="Results" />} />;
+}

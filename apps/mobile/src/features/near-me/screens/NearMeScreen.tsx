@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from "@/design-system";
+
+export function NearMeScreen() {
+  return <Screen header={<TabHeader title="Near Me" />} />;
+}

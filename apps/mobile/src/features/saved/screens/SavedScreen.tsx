@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from "@/design-system";
+
+export function SavedScreen() {
+  return <Screen header={<TabHeader title="Saved" />} />;
+}

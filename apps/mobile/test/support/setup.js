@@ -1,0 +1,14 @@
+const { notifyManager, timeoutManager } = require("@tanstack/react-query");
+const { act, configure } = require("@testing-library/react-native");
+
+// The first render of the whole app is slow on a small machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+// The query cache's long timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
