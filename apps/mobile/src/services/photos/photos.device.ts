@@ -49,7 +49,7 @@ export const devicePhotos: PhotoService = {
       held.push(upright);
       const image = await context.resize(uploadSize(upright)).renderAsync();
       held.push(image);
-      const { uri } = await encodeToFit(async (compress) => {
+      const { uri } = await encodeToFit<File>(async (compress) => {
         const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
         return new File(saved.uri);
       }, discard);

@@ -1,0 +1,79 @@
+import {
+  type Choices,
+  isMetal,
+  type Look,
+  METALS,
+  OCCASIONS,
+  type Revision,
+} from "@antique-show/shared/pairing";
+import { View } from "react-native";
+
+import { radius, space, Text, themedStyles } from "@/design-system";
+import { tagLabel } from "@/shared/catalogue/listing";
+
+import { strings } from "../strings";
+import { MenuChip } from "./MenuChip";
+import { Switcher } from "./Switcher";
+
+const words = strings.choices;
+const COLOUR_OPTIONS = [
+  { value: false, label: words.match },
+  { value: true, label: words.contrast },
+];
+const METAL_OPTIONS = METALS.map((value) => ({ value, label: tagLabel(value) }));
+const OCCASION_OPTIONS = OCCASIONS.map((value) => ({ value, label: words.occasions[value] }));
+
+interface LookingForProps {
+  look: Look;
+  onRevise: (revision: Revision) => void;
+}
+
+/** The query in words and, for an outfit, the choices that steer it. */
+export function LookingFor({ look: { mode, query, choices }, onRevise }: LookingForProps) {
+  const styles = useStyles();
+  const choose = (choice: Choices) => onRevise({ choices: { ...choices, ...choice } });
+  return (
+    <View style={styles.panel}>
+      <Text ink="accent" style={styles.sentence}>
+        <Text variant="label" ink="accent">
+          {strings.lookingFor}
+        </Text>{" "}
+        {strings.describeQuery(query)}
+      </Text>
+      {mode === "style" && (
+        <View style={styles.choices}>
+          <Switcher
+            label={words.colours}
+            options={COLOUR_OPTIONS}
+            value={choices.contrast ?? false}
+            onChange={(contrast) => choose({ contrast })}
+          />
+          <Switcher
+            label={words.metal}
+            options={METAL_OPTIONS}
+            value={query.colours.find(isMetal)}
+            onChange={(metal) => choose({ metal })}
+          />
+          <MenuChip
+            label={words.occasion}
+            title={words.occasion}
+            anyLabel={words.anyOccasion}
+            options={OCCASION_OPTIONS}
+            value={choices.occasion}
+            onChange={(occasion) => choose({ occasion })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  panel: {
+    padding: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colours.tones.accent.tint,
+  },
+  sentence: { padding: space.xs },
+  choices: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+}));

@@ -1,0 +1,54 @@
+import { percentOf, strengthOf } from "@antique-show/shared/matching";
+import type { Venue } from "@antique-show/types";
+import { memo } from "react";
+import { View } from "react-native";
+
+import { Badge, Icon, Row, space, Text, themedStyles } from "@/design-system";
+import { ListingRow } from "@/shared/rows/ListingRow";
+
+import { strings } from "../strings";
+import { Journey } from "./Journey";
+
+interface MatchRowProps {
+  id: string;
+  score: number;
+  reason: string;
+  venue: Venue;
+  metres: number | undefined;
+}
+
+export const MatchRow = memo(function MatchRow({ id, score, reason, ...journey }: MatchRowProps) {
+  const styles = useStyles();
+  return (
+    <ListingRow
+      id={id}
+      testID={`result-${id}`}
+      lead={
+        <Row wrap>
+          <Badge tone="accent" label={strings.results.percent(percentOf(score))} />
+          <Text variant="badge" ink="accent">
+            {strengthOf(score)}
+          </Text>
+        </Row>
+      }
+      status={<Journey {...journey} />}
+    >
+      <View style={styles.reason}>
+        <Icon name="creation-outline" size={16} ink="accent" />
+        <Text variant="caption" ink="soft">
+          {reason}
+        </Text>
+      </View>
+    </ListingRow>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  reason: {
+    flexDirection: "row",
+    gap: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+}));
