@@ -1,6 +1,7 @@
 import { perGuide } from "../guide/index.ts";
 import { type Lexicon, readLexicon, type SearchHit } from "./lexicon.ts";
 import { type Clause, readQuery } from "./query.ts";
+import { nearestSpellings } from "./spelling.ts";
 
 export type { SearchHit };
 
@@ -10,6 +11,10 @@ const SLICE_MS = 8;
 export interface SearchIndex {
   /** Vendors and pieces that have every word of the text, best first. */
   search: (text: string) => SearchHit[];
+  /** The vendors and pieces that have exactly this folded word. */
+  withWord: (word: string) => SearchHit[];
+  /** A folded word itself if the show or the vocabulary has it, or else what it may be a slip for. */
+  respell: (word: string) => string[];
 }
 
 /** Runs a generator to its end, and lets timers, touches and requests through between slices. */
@@ -66,9 +71,17 @@ function rank(records: readonly SearchHit[], clauses: readonly Clause[]): Search
   return ([] as SearchHit[]).concat(...byTotal.filter((hits) => hits !== undefined).reverse());
 }
 
-const indexOf = (lexicon: Lexicon): SearchIndex => ({
-  search: (text) => rank(lexicon.records, readQuery(lexicon, text)),
-});
+function indexOf(lexicon: Lexicon): SearchIndex {
+  const { records, words } = lexicon;
+  return {
+    search: (text) => rank(records, readQuery(lexicon, text)),
+    withWord: (word) =>
+      rank(records, [
+        { ways: [{ postings: words.get(word) ?? [], closeness: 1 }], optional: false },
+      ]),
+    respell: (word) => (words.has(word) ? [word] : nearestSpellings(words, word)),
+  };
+}
 
 /** A guide's index, built once and in slices. */
 export const loadSearchIndex = perGuide(async (guide): Promise<SearchIndex> =>

@@ -95,6 +95,8 @@ export const MATERIAL_WORDS = {
     "emerald",
     "sapphire",
     "diamond",
+    "ruby",
+    "moonstone",
   ],
   shell: [],
   wicker: ["rattan", "bamboo", "cane"],

@@ -1,0 +1,87 @@
+import { groupBy } from "@antique-show/shared/guide";
+import { meetsLimit } from "@antique-show/shared/price-limit";
+
+import { type Facet, isOfSubject, type Wish } from "../reading/wish.ts";
+import type { Piece } from "../stock/stock.ts";
+import type { Enquiry } from "./enquiry.ts";
+import { anyOf } from "./wording.ts";
+
+export interface Matches {
+  pieces: Piece[];
+  /** The wish that they meet, which is looser than the one asked for when `isExact` is false. */
+  wish: Wish;
+  isExact: boolean;
+  /** What meets the whole wish at any price. */
+  atAnyPrice: Piece[];
+}
+
+/** The order in which adjectives are said. The last to be given up are the material and the style. */
+const SAYING_ORDER = ["colour", "style", "word", "material"];
+const GIVING_UP_ORDER = ["word", "colour", "material", "style"];
+
+function byField(facets: Facet[], order: string[]): Facet[][] {
+  const place = ([facet]: Facet[]) => order.findIndex((field) => facet?.field.startsWith(field));
+  return [...groupBy(facets, ({ field }) => field).values()].sort((a, b) => place(a) - place(b));
+}
+
+/** "blue farmhouse oak tables" */
+export function describeWish({ subjects, facets }: Wish): string {
+  const adjectives = byField(facets, SAYING_ORDER).map((field) =>
+    anyOf([...new Set(field.map(({ label }) => label))])
+  );
+  return [...adjectives, anyOf([...new Set(subjects.map(({ many }) => many))]) || "pieces"].join(
+    " "
+  );
+}
+
+function having(pieces: Piece[], facets: Facet[]): Piece[] {
+  const fields = byField(facets, GIVING_UP_ORDER);
+  return pieces.filter((piece) => fields.every((field) => field.some(({ has }) => has(piece))));
+}
+
+/** Ever looser sets of facets: wood for oak, then one field fewer, then only the last few. */
+function loosenings(facets: Facet[]): Facet[][] {
+  const wider = facets.map((facet) => facet.wider ?? facet);
+  const fields = byField(wider, GIVING_UP_ORDER);
+  return [
+    wider,
+    ...fields.map((_, at) => fields.toSpliced(at, 1).flat()),
+    ...fields.map((_, at) => fields.slice(at + 1).flat()),
+  ];
+}
+
+export function findMatches({ stock, wish, limit, venues, vendors }: Enquiry): Matches {
+  const { subjects, facets, unwanted } = wish;
+  const candidates = stock.pieces.filter(
+    (piece) =>
+      (subjects.length === 0 || subjects.some((subject) => isOfSubject(piece, subject))) &&
+      (vendors.length === 0 || vendors.includes(piece.vendor)) &&
+      (venues.length === 0 || venues.some(({ id }) => id === piece.vendor.venueId)) &&
+      !unwanted.some(({ has }) => has(piece))
+  );
+  // Only a price can show that a piece is within a limit, unless the show lists none.
+  const needsPrice =
+    (limit.max ?? limit.min) !== undefined && candidates.some(({ item }) => item.price !== null);
+  const affordable = candidates.filter(
+    ({ item, vendor }) => meetsLimit(limit, vendor, item) && !(needsPrice && item.price === null)
+  );
+  const exact = {
+    pieces: having(affordable, facets),
+    wish,
+    isExact: true,
+    atAnyPrice: having(candidates, facets),
+  };
+  if (exact.pieces.length > 0) {
+    return exact;
+  }
+  for (const looser of loosenings(facets)) {
+    const pieces = looser.length + subjects.length > 0 ? having(affordable, looser) : [];
+    if (pieces.length > 0) {
+      return { ...exact, pieces, wish: { ...wish, facets: looser }, isExact: false };
+    }
+  }
+  return exact;
+}
+
+export const pricesOf = (pieces: Piece[]): number[] =>
+  pieces.flatMap(({ item }) => item.price ?? []).sort((a, b) => a - b);
