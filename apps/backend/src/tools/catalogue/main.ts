@@ -1,0 +1,3 @@
+import { createCatalogueCommand } from "./command.ts";
+
+await createCatalogueCommand().parseAsync();
