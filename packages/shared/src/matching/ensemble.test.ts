@@ -12,7 +12,7 @@ const query = {
 };
 
 /** Each piece is written "colour kind", and is at the barn unless it ends in "afar". */
-function lookFrom(names, { prices = [], filters, surroundings } = {}) {
+function lookFrom(names, { prices = [], filters, surroundings, colours = query.colours } = {}) {
   const items = names.map((id, at) => {
     const [colour, kind, afar] = id.split(" ");
     const vendorId = afar ? "v2" : "v1";
@@ -21,7 +21,7 @@ function lookFrom(names, { prices = [], filters, surroundings } = {}) {
   const venues = [aVenue(), aVenue({ id: "p2" })];
   const vendors = [aVendor(), aVendor({ id: "v2", venueId: "p2" })];
   const guide = createGuide(aCatalogue({ items, vendors, venues }));
-  return ensembleFor(guide, { mode: "style", query, filters, surroundings });
+  return ensembleFor(guide, { mode: "style", query: { ...query, colours }, filters, surroundings });
 }
 
 const ids = (ensemble) => ensemble.map(({ match }) => match.id);
@@ -47,6 +47,12 @@ it("walks to a second venue rather than mix metals or strong colours", () => {
   expect(ids(lookFrom(["red ring", "green scarf", "red scarf afar", "black hat"]))).toContain(
     "red scarf afar"
   );
+});
+
+it("adds no second strong colour to an outfit, and no tie to a scarf", () => {
+  const pieces = ["teal ring", "brown ring afar", "red scarf", "red tie", "black hat"];
+  const look = lookFrom(pieces, { colours: ["red", "gold"] });
+  expect(ids(look)).toEqual(["brown ring afar", "red scarf", "black hat"]);
 });
 
 it("leaves out a place that nothing fills, and makes no look of one piece", () => {

@@ -1,4 +1,4 @@
-import { type Category, type Colour, STYLE_MATCH_CATEGORIES } from "@antique-show/types";
+import { type Category, type Colour, type Kind, STYLE_MATCH_CATEGORIES } from "@antique-show/types";
 
 import type { Guide } from "../guide/index.ts";
 import { METALS } from "../pairing/index.ts";
@@ -8,6 +8,9 @@ import type { Match, Search } from "./search.ts";
 
 const NEUTRALS: readonly Colour[] = ["black", "white", "grey", "cream", "beige", "brown", "navy"];
 const METAL_MASK = colourMask(METALS);
+const QUIET_MASK = colourMask(NEUTRALS) | METAL_MASK;
+/** These stay in the list, but nothing tells us that the outfit has a collar and cuffs. */
+const NEED_A_SHIRT: readonly Kind[] = ["tie", "tie clip", "cufflinks"];
 const FEWEST_PIECES = 2;
 const SCORE_PER_KM = 0.01;
 const FAR_KM = 20;
@@ -62,17 +65,26 @@ function meritOf(ensemble: Ensemble, { surroundings }: Search): number {
   return sum;
 }
 
+/** The results of a category that she could wear with this outfit. */
+function optionsFor(guide: Guide, search: Search, category: Category): Option[] {
+  const wanted = colourMask(search.query.colours) & ~QUIET_MASK;
+  const filters = { ...search.filters, categories: [category] };
+  return rankPieces(guide, { ...search, filters }).flatMap((match) => {
+    const colours = colourMask(match.tags.colours);
+    const accents = colours & ~QUIET_MASK & ~wanted;
+    // A neutral outfit can take a new colour. One with a strong colour of its own cannot.
+    const clashes = wanted !== 0 && accents !== 0 && (colours & wanted) === 0;
+    const needsShirt = NEED_A_SHIRT.some((kind) => kind === match.tags.kind);
+    return clashes || needsShirt ? [] : { match, metals: colours & METAL_MASK, accents };
+  });
+}
+
 /** The best look from the results of each category, under her other filters. */
 export function ensembleFor(guide: Guide, search: Search): Ensemble | undefined {
-  const quiet = colourMask([...NEUTRALS, ...METALS, ...search.query.colours]);
-  const places = STYLE_MATCH_CATEGORIES.map((category) => {
-    const filters = { ...search.filters, categories: [category] };
-    const options = rankPieces(guide, { ...search, filters }).map((match) => {
-      const colours = colourMask(match.tags.colours);
-      return { match, metals: colours & METAL_MASK, accents: colours & ~quiet };
-    });
-    return { category, options };
-  });
+  const places = STYLE_MATCH_CATEGORIES.map((category) => ({
+    category,
+    options: optionsFor(guide, search, category),
+  }));
   const [first, ...rest] = places.filter(({ options }) => options.length > 0);
 
   let best: { ensemble: Ensemble; merit: number } = { ensemble: [], merit: 0 };

@@ -58,7 +58,7 @@ export const strings = {
       promise: "We'll find the jewellery, scarves and accessories at the show that go with it.",
       tip: "A mirror selfie, or the clothes laid on a bed. Daylight shows colours best.",
       working: "Reading your outfit…",
-      subject: "Your outfit",
+      subject: "Outfit",
     },
     room: {
       name: "Room match",
@@ -66,7 +66,7 @@ export const strings = {
       promise: "We'll read its colours and style, and find antiques that would be at home in it.",
       tip: "Stand in the doorway and take in the furniture, with the lights on.",
       working: "Reading your room…",
-      subject: "Your room",
+      subject: "Room",
     },
     visual: {
       name: "Visual search",
@@ -74,7 +74,7 @@ export const strings = {
       promise: "We'll find pieces like it at the show, and the booths that have them.",
       tip: "One piece, filling the frame. A screenshot works too.",
       working: "Reading your photo…",
-      subject: "Your photo",
+      subject: "Piece",
     },
   },
   picker: {
@@ -99,6 +99,12 @@ export const strings = {
     add: "Add a tag",
     change: (tag: string) => `Change ${listOf([tag])}`,
     remove: (tag: string) => `Remove ${listOf([tag])}`,
+  },
+  /** "Western in black and blue" */
+  lookName({ seen, mode }: Look) {
+    const kind = [listOf(seen.style.slice(0, 1)), mode === "visual" && seen.categories[0]];
+    const parts = [kind.filter(Boolean).join(" "), listOf(seen.colours.slice(0, 2))];
+    return capitalised(parts.filter(Boolean).join(" in ") || "no tags yet");
   },
   lookingFor: "Looking for",
   /** "western and bohemian jewellery and scarves in black and silver" */
@@ -149,12 +155,6 @@ export const strings = {
   },
   recent: {
     title: "Recent looks",
-    /** "Western in black and blue" */
-    name({ seen, mode }: Look) {
-      const kind = [listOf(seen.style.slice(0, 1)), mode === "visual" && seen.categories[0]];
-      const parts = [kind.filter(Boolean).join(" "), listOf(seen.colours.slice(0, 2))];
-      return capitalised(parts.filter(Boolean).join(" in ") || "no tags");
-    },
     delete: (name: string) => `Delete ${name}`,
     confirm: {
       title: "Delete this look?",

@@ -9,7 +9,7 @@ import { useOpenListing } from "@/shared/rows/useOpenListing";
 
 import { strings } from "../strings";
 
-const PICTURE_SIZE = 96;
+const PICTURE_SIZE = 100;
 
 interface EnsemblePieceProps {
   id: string;
@@ -28,13 +28,15 @@ export function EnsemblePiece({ id, onSwap }: EnsemblePieceProps) {
   return (
     <View style={styles.piece}>
       <Touchable style={styles.body} onPress={() => open(listing)}>
-        <Picture listing={listing} size={PICTURE_SIZE} style={styles.picture} />
-        <Text variant="caption" style={styles.name}>
-          {listing.name}
-        </Text>
-        <Text variant="badge" ink="brand">
-          {formatPrice(listing.item, listing.vendor, guide.show.currency)}
-        </Text>
+        <View>
+          <Picture listing={listing} size={PICTURE_SIZE} style={styles.picture} />
+          <View style={styles.price}>
+            <Text variant="badge">
+              {formatPrice(listing.item, listing.vendor, guide.show.currency)}
+            </Text>
+          </View>
+        </View>
+        <Text variant="caption">{listing.name}</Text>
       </Touchable>
       {onSwap && (
         <Touchable
@@ -44,7 +46,7 @@ export function EnsemblePiece({ id, onSwap }: EnsemblePieceProps) {
           onPress={onSwap}
         >
           <View style={styles.disc}>
-            <Icon name="autorenew" size={18} ink="main" />
+            <Icon name="autorenew" size={16} ink="main" />
           </View>
         </Touchable>
       )}
@@ -54,9 +56,18 @@ export function EnsemblePiece({ id, onSwap }: EnsemblePieceProps) {
 
 const useStyles = themedStyles((colours) => ({
   piece: { flexGrow: 1 },
-  body: { flexGrow: 1, gap: space.xxs },
+  body: { flexGrow: 1, gap: space.xs },
   picture: { width: "100%" },
-  name: { flexGrow: 1, marginTop: space.xxs },
+  price: {
+    position: "absolute",
+    bottom: space.xs,
+    left: space.xs,
+    maxWidth: "92%",
+    paddingHorizontal: 6,
+    paddingVertical: space.xxs,
+    borderRadius: radius.sm,
+    backgroundColor: colours.surface,
+  },
   swap: {
     position: "absolute",
     top: -space.xs,
@@ -66,5 +77,5 @@ const useStyles = themedStyles((colours) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  disc: { padding: 5, borderRadius: radius.full, backgroundColor: colours.surface },
+  disc: { padding: space.xs, borderRadius: radius.full, backgroundColor: colours.surface },
 }));

@@ -6,9 +6,9 @@ import {
   OCCASIONS,
   type Revision,
 } from "@antique-show/shared/pairing";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { radius, space, Text, themedStyles } from "@/design-system";
+import { ChipStrip, GUTTER, space, Text } from "@/design-system";
 import { tagLabel } from "@/shared/catalogue/listing";
 
 import { strings } from "../strings";
@@ -30,18 +30,14 @@ interface LookingForProps {
 
 /** The query in words and, for an outfit, the choices that steer it. */
 export function LookingFor({ look: { mode, query, choices }, onRevise }: LookingForProps) {
-  const styles = useStyles();
   const choose = (choice: Choices) => onRevise({ choices: { ...choices, ...choice } });
   return (
-    <View style={styles.panel}>
-      <Text ink="accent" style={styles.sentence}>
-        <Text variant="label" ink="accent">
-          {strings.lookingFor}
-        </Text>{" "}
-        {strings.describeQuery(query)}
+    <View style={styles.section}>
+      <Text ink="soft" style={styles.sentence}>
+        <Text variant="label">{strings.lookingFor}</Text> {strings.describeQuery(query)}
       </Text>
       {mode === "style" && (
-        <View style={styles.choices}>
+        <ChipStrip>
           <Switcher
             label={words.colours}
             options={COLOUR_OPTIONS}
@@ -62,18 +58,13 @@ export function LookingFor({ look: { mode, query, choices }, onRevise }: Looking
             value={choices.occasion}
             onChange={(occasion) => choose({ occasion })}
           />
-        </View>
+        </ChipStrip>
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  panel: {
-    padding: space.sm,
-    borderRadius: radius.lg,
-    backgroundColor: colours.tones.accent.tint,
-  },
-  sentence: { padding: space.xs },
-  choices: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
-}));
+const styles = StyleSheet.create({
+  section: { gap: space.xxs },
+  sentence: { paddingHorizontal: GUTTER },
+});

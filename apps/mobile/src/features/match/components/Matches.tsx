@@ -63,15 +63,17 @@ export function Matches({ open, onRetake }: MatchesProps) {
           </Notice>
         )}
         <SeenTags look={look} onRevise={revise} />
-        <LookingFor look={look} onRevise={revise} />
-        {ensemble && (
+      </View>
+      <LookingFor look={look} onRevise={revise} />
+      {ensemble && (
+        <View style={styles.block}>
           <EnsembleCard
             key={JSON.stringify([guide.catalogueVersion, look.query, budget, openNow, nearby])}
             suggested={ensemble}
             surroundings={surroundings}
           />
-        )}
-      </View>
+        </View>
+      )}
       <FilterStrip look={look} filters={filters} onChange={setFilters} />
       <View style={styles.block}>
         {nearby && <NearbyNote />}

@@ -46,7 +46,7 @@ function RecentLook({ id, createdAt, look }: StoredLook) {
   const navigation = useTabNavigation();
   const confirm = useConfirm();
   const write = useWrite();
-  const name = strings.recent.name(look);
+  const name = strings.lookName(look);
 
   async function remove() {
     if (await confirm({ ...strings.recent.confirm, icon: "delete-outline", destructive: true })) {

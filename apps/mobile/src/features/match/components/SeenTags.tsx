@@ -1,12 +1,23 @@
 import { correctTag, type Look, type Revision } from "@antique-show/shared/pairing";
+import { type Colour, SWATCHES } from "@antique-show/types";
+import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { IconButton, Row, space, Text } from "@/design-system";
+import { IconButton, radius, Row, space, Text, themedStyles, useColours } from "@/design-system";
 
 import { strings } from "../strings";
 import { TagChip } from "./TagChip";
 import { TAG_FIELDS, TagSheet, type TagTarget } from "./TagSheet";
+
+/** As a hex alpha: faint enough that text reads on a wash of any colour, light or dark. */
+const WASH = "22";
+
+/** The photo's colours, fading into the app's own when there is only one. */
+function washOf(colours: readonly Colour[], brand: string): [string, string] {
+  const [first = brand, second = brand] = colours.map((colour) => SWATCHES[colour]);
+  return [first + WASH, second + WASH];
+}
 
 interface SeenTagsProps {
   look: Look;
@@ -15,21 +26,35 @@ interface SeenTagsProps {
 
 /** What the photo showed. Each tag opens the words that could replace it. */
 export function SeenTags({ look, onRevise }: SeenTagsProps) {
+  const styles = useStyles();
   const [target, setTarget] = useState<TagTarget>();
   return (
-    <View style={styles.seen}>
-      <Row spread wrap>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {strings.modes[look.mode].subject}
-        </Text>
-        <Text variant="caption" ink="soft">
-          {strings.tags.hint}
-        </Text>
+    <LinearGradient
+      colors={washOf(look.seen.colours, useColours().brand)}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Row spread>
+        <View style={styles.verdict}>
+          <Text variant="title" role="heading" aria-level={2}>
+            {strings.lookName(look)}
+          </Text>
+          <Text variant="caption" ink="soft">
+            {strings.tags.hint}
+          </Text>
+        </View>
+        <IconButton
+          icon="plus"
+          label={strings.tags.add}
+          style={styles.add}
+          onPress={() => setTarget({})}
+        />
       </Row>
       <View style={styles.groups}>
         {TAG_FIELDS.filter((field) => look.seen[field].length > 0).map((field) => (
           <View key={field} style={styles.group}>
-            <Text variant="caption" ink="soft">
+            <Text variant="caption" ink="soft" style={styles.label}>
               {strings.tags.fields[field]}
             </Text>
             <View style={styles.chips}>
@@ -45,12 +70,6 @@ export function SeenTags({ look, onRevise }: SeenTagsProps) {
             </View>
           </View>
         ))}
-        <IconButton
-          icon="plus"
-          ink="brand"
-          label={strings.tags.add}
-          onPress={() => setTarget({})}
-        />
       </View>
       {target && (
         <TagSheet
@@ -63,13 +82,22 @@ export function SeenTags({ look, onRevise }: SeenTagsProps) {
           }}
         />
       )}
-    </View>
+    </LinearGradient>
   );
 }
 
-const styles = StyleSheet.create({
-  seen: { gap: space.xs },
-  groups: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: space.md },
+const useStyles = themedStyles((colours) => ({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    paddingBottom: space.sm,
+    borderRadius: radius.xl,
+    backgroundColor: colours.surface,
+  },
+  verdict: { flex: 1, paddingLeft: space.xs },
+  add: { backgroundColor: colours.surface },
+  groups: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
   group: { maxWidth: "100%" },
+  label: { paddingLeft: space.xs },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
-});
+}));

@@ -27,7 +27,7 @@ export function Switcher<Value>({ label, options, value, onChange }: SwitcherPro
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <Text variant="badge" ink={selected ? "onFill" : "soft"}>
+              <Text variant="badge" ink={selected ? "onFill" : "accent"}>
                 {option.label}
               </Text>
             </View>
@@ -39,15 +39,15 @@ export function Switcher<Value>({ label, options, value, onChange }: SwitcherPro
 }
 
 const useStyles = themedStyles((colours) => ({
-  switcher: { flexDirection: "row", maxWidth: "100%" },
+  switcher: { flexDirection: "row" },
   track: {
     position: "absolute",
     inset: 0,
     marginVertical: space.xs,
     borderRadius: radius.xl,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.tones.accent.tint,
   },
-  target: { flexShrink: 1, minHeight: TOUCH_TARGET, paddingVertical: space.xs },
+  target: { minHeight: TOUCH_TARGET, paddingVertical: space.xs },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
