@@ -1,0 +1,105 @@
+import { legBetween, nearestEssential } from "@antique-show/shared/nearby";
+import type { EssentialKind, Point } from "@antique-show/types";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, GUTTER, type IconName, Row, space } from "@/design-system";
+import { useOpenMap } from "@/navigation/routes";
+import { useGuide } from "@/shared/catalogue/useGuide";
+import { useParkingSpot } from "@/shared/parking/parkingSpot";
+import { strings as parkingStrings } from "@/shared/parking/strings";
+import { useParkingFlow } from "@/shared/parking/useParkingFlow";
+import { useLatestFix } from "@/shared/position/usePosition";
+
+import { describeLeg } from "../describeLeg";
+import type { Origin } from "../hooks/useOrigin";
+import { strings } from "../strings";
+import { CarPanel } from "./CarPanel";
+import { EssentialTile } from "./EssentialTile";
+import { PlacePanel } from "./PlacePanel";
+
+const KINDS = ["restroom", "atm", "food"] as const;
+const ICONS: Record<EssentialKind, IconName> = {
+  restroom: "human-male-female",
+  atm: "cash",
+  food: "food",
+};
+
+interface EssentialsProps {
+  origin: Origin;
+}
+
+/** The nearest restroom, ATM and food, and her car. A tap opens one to walk by. */
+export const Essentials = memo(function Essentials({ origin }: EssentialsProps) {
+  const guide = useGuide();
+  const spot = useParkingSpot();
+  const parking = useParkingFlow();
+  const openMap = useOpenMap();
+  const [opened, setOpened] = useState<EssentialKind | "car">();
+  // Steps of 25 m are too coarse for the last few rows of a car park.
+  const latest = useLatestFix({ enabled: opened !== undefined && !origin.isPlanning });
+
+  const wordsTo = (place: Point) => describeLeg(legBetween(latest ?? origin.point, place), origin);
+  const toggleProps = (tile: typeof opened) => ({
+    isOpen: tile === opened,
+    onPress: () => setOpened(tile === opened ? undefined : tile),
+  });
+  const nearest = KINDS.map((kind) => ({
+    kind,
+    place: nearestEssential(guide, origin.point, kind),
+  }));
+  const openedPlace = nearest.find(({ kind }) => kind === opened)?.place;
+
+  return (
+    <View style={styles.essentials}>
+      <Row wrap style={styles.tiles}>
+        {nearest.map(({ kind, place }) => (
+          <EssentialTile
+            key={kind}
+            icon={ICONS[kind]}
+            name={strings.essentials[kind]}
+            detail={place ? wordsTo(place) : strings.noneListed}
+            disabled={!place}
+            {...toggleProps(kind)}
+          />
+        ))}
+        <EssentialTile
+          icon="car"
+          name={strings.car.name}
+          isBusy={parking.isSaving}
+          {...(spot
+            ? { detail: wordsTo(spot), ...toggleProps("car") }
+            : {
+                detail: strings.car.saveShort,
+                "aria-label": parkingStrings.saveHere,
+                onPress() {
+                  setOpened("car");
+                  parking.save();
+                },
+              })}
+        />
+      </Row>
+      {openedPlace && (
+        <PlacePanel
+          title={openedPlace.name ?? strings.essentials[openedPlace.kind]}
+          words={wordsTo(openedPlace)}
+        >
+          <Button
+            kind="tinted"
+            size="small"
+            icon="map-outline"
+            label={strings.showOnMap}
+            onPress={() => openMap({ to: openedPlace.id })}
+          />
+        </PlacePanel>
+      )}
+      {spot && opened === "car" && <CarPanel spot={spot} words={wordsTo(spot)} parking={parking} />}
+      {parking.dialogs}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  essentials: { gap: space.sm, paddingHorizontal: GUTTER },
+  tiles: { alignItems: "stretch", rowGap: space.sm },
+});

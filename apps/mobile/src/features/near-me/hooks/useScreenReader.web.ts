@@ -1,0 +1,4 @@
+/** A browser does not tell, and react-native-web answers yes for everyone. */
+export function useScreenReader(): boolean {
+  return false;
+}
