@@ -47,6 +47,10 @@ const tasks = {
   test() {
     pnpm("exec turbo run test --concurrency=1");
   },
+  "test:package"() {
+    build("backend");
+    pnpm("--filter=@antique-show/backend exec vitest run --config test/package/vitest.config.js");
+  },
   typecheck() {
     run("tsc");
     pnpm("exec turbo run typecheck");

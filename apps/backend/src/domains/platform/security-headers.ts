@@ -27,6 +27,9 @@ export function securityHeaders({ webApiUrl, webMapStyleUrl }: Settings): Reques
       },
     },
     strictTransportSecurity: false,
+    // Over plain http, browsers ignore these two and report an error for each.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
 }
