@@ -8,6 +8,7 @@ import type { PropsWithChildren } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, typography, useColours, useIsDark } from "@/design-system";
+import { PendingPhoto } from "@/features/match/components/PendingPhoto";
 import { SavedUpkeep } from "@/shared/saved/SavedUpkeep";
 
 import { linking } from "./linking";
@@ -35,6 +36,7 @@ function withUpkeep({ children }: PropsWithChildren) {
   return (
     <>
       {children}
+      <PendingPhoto />
       <SavedUpkeep />
     </>
   );

@@ -2,7 +2,6 @@ import type { ComponentType } from "react";
 
 import type { IconName } from "@/design-system";
 import { AssistantScreen } from "@/features/assistant/screens/AssistantScreen";
-import { DiscoverScreen } from "@/features/discover/screens/DiscoverScreen";
 import { InfoScreen } from "@/features/info/screens/InfoScreen";
 import { MapScreen } from "@/features/map/screens/MapScreen";
 import { PhotoPickerScreen } from "@/features/match/screens/PhotoPickerScreen";
@@ -14,12 +13,13 @@ import { VendorScreen } from "@/features/vendor/screens/VendorScreen";
 import { VenueScreen } from "@/features/venues/screens/VenueScreen";
 import { VenuesScreen } from "@/features/venues/screens/VenuesScreen";
 
+import { Home } from "./Home";
 import type { ScreenName, ScreenProps, TabParams } from "./routes";
 
 export const SCREENS: {
   [Name in ScreenName]: { path: string; component: ComponentType<ScreenProps<Name>> };
 } = {
-  Discover: { path: "", component: DiscoverScreen },
+  Discover: { path: "", component: Home },
   PhotoPicker: { path: "match/:mode(visual|room|style)", component: PhotoPickerScreen },
   Results: { path: "results/:id", component: ResultsScreen },
   Search: { path: "search", component: SearchScreen },

@@ -4,11 +4,15 @@ import { Button, EmptyState, Screen, ScreenScroll } from "@/design-system";
 
 import { strings } from "./strings";
 
-// In a browser, only one tab can hold the database's files.
-const LOCKED = /NoModificationAllowed|Access Handle/i;
+// A browser lends the database's files to one tab only, and only on a secure page.
+const KNOWN_CAUSES = [
+  { sign: /NoModificationAllowed|Access Handle/i, words: strings.openElsewhere },
+  { sign: /navigator\.storage not available/, words: strings.insecure },
+];
 
 export function LaunchFailure({ error, resetErrorBoundary }: FallbackProps) {
-  const words = LOCKED.test(String(error)) ? strings.openElsewhere : strings.launchFailed;
+  const words =
+    KNOWN_CAUSES.find(({ sign }) => sign.test(String(error)))?.words ?? strings.launchFailed;
   return (
     <Screen>
       <ScreenScroll>

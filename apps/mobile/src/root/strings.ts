@@ -9,6 +9,10 @@ export const strings = {
     title: "The guide is open in another tab",
     message: "Close that tab, then try again here.",
   },
+  insecure: {
+    title: "Open this page over https",
+    message: "A browser stores your lists and gives your position only on https or localhost.",
+  },
   launchFailed: {
     title: "The guide couldn't open",
     message: "Nothing you saved has been removed. Check that this device has free space.",

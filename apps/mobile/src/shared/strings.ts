@@ -13,8 +13,14 @@ export const strings = {
   removeFromMustVisit: (name: string) => `Remove ${name} from Must-visit`,
   noLongerListed: "No longer listed",
   notInGuide: "This is not in the show guide now. Anything you saved is still in Saved.",
+  show: {
+    running: "The show is on",
+    notRunning: "Show not running",
+    fictional: "Sample show: all of it is fictional",
+  },
   booth: (booth: string) => `Booth ${booth}`,
   venueCategories: { shopping: "Shopping", dining: "Dining", lodging: "Lodging" },
+  essentialKinds: { restroom: "Restroom", atm: "ATM", food: "Food" },
   vendorCount: (count: number) =>
     `${count.toLocaleString("en-US")} vendor${count === 1 ? "" : "s"}`,
 };

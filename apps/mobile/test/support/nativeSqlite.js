@@ -4,6 +4,12 @@ const initSqlJs = require("sql.js");
 /** The device's disk. `beforeStatement` may throw, or never resolve as when the app is killed. */
 const disk = { files: new Map(), opens: 0, beforeStatement: undefined };
 
+/** What the next process finds: SQLite undoes a transaction that was left open. */
+function committedBytes(db) {
+  db.exec("SAVEPOINT ending; ROLLBACK");
+  return db.export();
+}
+
 class NativeDatabase {
   constructor(path) {
     this.name = path.split("/").at(-1);
@@ -11,8 +17,7 @@ class NativeDatabase {
   async initAsync() {
     const { Database } = await initSqlJs();
     const stored = disk.files.get(this.name);
-    // Exporting drops an open transaction, as the end of a process does.
-    this.db = new Database(stored instanceof Database ? stored.export() : stored);
+    this.db = new Database(stored instanceof Database ? committedBytes(stored) : stored);
     disk.files.set(this.name, this.db);
     disk.opens++;
   }

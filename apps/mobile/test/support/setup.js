@@ -4,6 +4,11 @@ const { act, configure } = require("@testing-library/react-native");
 // The first render of the whole app is slow on a small machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs on real timers and sockets, so it also updates between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 notifyManager.setNotifyFunction((notify) => act(notify));
 // The query cache's long timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -25,16 +25,20 @@ export function Screen({ header, footer, children }: ScreenProps) {
   );
 }
 
-/** A scrolling body of sections, which keeps the focused field above the keyboard. */
-export function ScreenScroll(props: ScrollViewProps) {
+/** Keeps the focused field above the keyboard. A list takes it as `renderScrollComponent`. */
+export function KeyboardScroll(props: ScrollViewProps) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={space.huge}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyles.sections}
       {...props}
+      keyboardShouldPersistTaps="handled"
     />
   );
+}
+
+/** A scrolling body of sections. */
+export function ScreenScroll(props: ScrollViewProps) {
+  return <KeyboardScroll contentContainerStyle={contentStyles.sections} {...props} />;
 }
 
 /** Goes between the cards of a list. */

@@ -33,6 +33,8 @@ export const typography = {
   overline: { ...face("SansSemiBold", 12, 16), letterSpacing: 0.5, textTransform: "uppercase" },
   /** Five labels share one row, so these keep their size, as the platforms' own tab bars do. */
   tab: { fontFamily: "SansSemiBold", fontWeight: "normal", fontSize: 11, lineHeight: 15 },
+  /** The count inside a map pin, which cannot grow. */
+  pin: { fontFamily: "SansBold", fontSize: 14, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

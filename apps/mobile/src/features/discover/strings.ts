@@ -1,12 +1,9 @@
 export const strings = {
-  running: "The show is on",
-  notRunning: "Show not running",
-  fictional: "Sample show: all of it is fictional",
   fromPhoto: "Start from a photo",
   tools: {
     style: {
       title: "Style match",
-      caption: "Snap an outfit. Find the jewellery, scarves and accessories that go with it.",
+      caption: "Jewellery, scarves and accessories that go with your outfit",
     },
     visual: { title: "Visual search", caption: "Find a piece like it" },
     room: { title: "Room match", caption: "Suit your room" },

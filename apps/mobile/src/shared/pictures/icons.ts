@@ -1,4 +1,4 @@
-import type { Category, VenueCategory } from "@antique-show/types";
+import type { Category, EssentialKind, VenueCategory } from "@antique-show/types";
 
 import type { IconName } from "@/design-system";
 
@@ -28,4 +28,10 @@ export const VENUE_ICONS: Record<VenueCategory, IconName> = {
   shopping: "barn",
   dining: "silverware-fork-knife",
   lodging: "bed-outline",
+};
+
+export const ESSENTIAL_ICONS: Record<EssentialKind, IconName> = {
+  restroom: "human-male-female",
+  atm: "cash",
+  food: "food-outline",
 };

@@ -18,11 +18,12 @@ interface ListingRowProps extends PropsWithChildren {
   lead?: ReactNode;
   /** Goes beside the price. */
   status?: ReactNode;
+  pictureSize?: number;
   testID?: string;
 }
 
 /** A card that opens a listing and hearts it. Its children run under it at full width. */
-export function ListingRow({ id, lead, status, testID, children }: ListingRowProps) {
+export function ListingRow({ id, lead, status, pictureSize, testID, children }: ListingRowProps) {
   const guide = useGuide();
   const open = useOpenListing();
   const isCramped = useIsCramped();
@@ -42,7 +43,7 @@ export function ListingRow({ id, lead, status, testID, children }: ListingRowPro
     <Card flush testID={testID}>
       <Touchable style={styles.body} onPress={() => open(listing)}>
         <View style={[styles.summary, !isCramped && styles.sideBySide]}>
-          <Picture listing={listing} size={vendor ? 80 : 56} />
+          <Picture listing={listing} size={pictureSize ?? (vendor ? 80 : 56)} />
           <View style={[styles.words, !isCramped && styles.beside]}>
             <View style={[styles.words, !isCramped && styles.clearOfHeart]}>
               {lead}

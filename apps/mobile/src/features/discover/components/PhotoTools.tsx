@@ -19,6 +19,7 @@ import { useServices } from "@/services/services";
 import { strings as shared } from "@/shared/strings";
 
 import { strings } from "../strings";
+import { StyleSamples } from "./StyleSamples";
 
 const LOOKS: Record<PhotoMode, { icon: IconName; gradient: Gradient }> = {
   style: { icon: "necklace", gradient: "brand" },
@@ -61,16 +62,19 @@ function Tool({ mode, featured, onOpen }: ToolProps) {
         aria-label={title}
         accessibilityHint={isOnline ? caption : shared.needsConnection}
         disabled={!isOnline}
-        style={[styles.content, isWide && styles.wide]}
+        style={styles.content}
         onPress={() => onOpen(mode)}
       >
-        <IconDisc {...LOOKS[mode]} size={featured ? 64 : 44} />
-        <View style={[styles.words, isWide && styles.fill]}>
-          <Text variant={featured ? "title" : "subheading"}>{title}</Text>
-          <Text variant={featured ? "body" : "caption"} ink="soft">
-            {caption}
-          </Text>
+        <View style={[styles.tools, isWide && styles.wide]}>
+          <IconDisc {...LOOKS[mode]} />
+          <View style={[styles.words, isWide && styles.fill]}>
+            <Text variant={featured ? "heading" : "subheading"}>{title}</Text>
+            <Text variant="caption" ink="soft">
+              {caption}
+            </Text>
+          </View>
         </View>
+        {featured && <StyleSamples />}
       </Touchable>
       {!isOnline && (
         <View style={styles.offline}>
@@ -94,7 +98,7 @@ const useStyles = themedStyles((colours) => ({
   },
   featured: { backgroundColor: colours.tones.brand.tint, borderColor: colours.tones.brand.tint },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
-  wide: { flexDirection: "row", alignItems: "center", gap: space.lg, paddingVertical: space.xl },
+  wide: { flexDirection: "row", alignItems: "center" },
   words: { gap: space.xxs },
   offline: { paddingHorizontal: space.md, paddingBottom: space.md },
 }));

@@ -1,22 +1,28 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Entrance, LinkRow, Screen, ScreenScroll, Section, space } from "@/design-system";
 import type { ScreenProps } from "@/navigation/routes";
+import { ShowHeading } from "@/shared/catalogue/ShowHeading";
 import { useGuide } from "@/shared/catalogue/useGuide";
 import { strings as shared } from "@/shared/strings";
 
 import { PhotoTools } from "../components/PhotoTools";
 import { SearchBox } from "../components/SearchBox";
-import { ShowHeading } from "../components/ShowHeading";
 import { strings } from "../strings";
 
-export function DiscoverScreen({ navigation }: ScreenProps<"Discover">) {
+interface DiscoverScreenProps extends ScreenProps<"Discover"> {
+  /** Earlier photo searches. */
+  recent: ReactNode;
+}
+
+export function DiscoverScreen({ navigation, recent }: DiscoverScreenProps) {
   const { venues, vendors } = useGuide();
   return (
     <Screen>
       <ScreenScroll>
         <Entrance style={styles.top}>
-          <ShowHeading />
+          <ShowHeading variant="display" />
           <SearchBox onPress={() => navigation.navigate("Search")} />
         </Entrance>
         <Entrance order={1}>
@@ -24,6 +30,7 @@ export function DiscoverScreen({ navigation }: ScreenProps<"Discover">) {
             <PhotoTools onOpen={(mode) => navigation.navigate("PhotoPicker", { mode })} />
           </Section>
         </Entrance>
+        {recent}
         <Entrance order={2} style={styles.links}>
           <LinkRow
             icon="creation-outline"
@@ -43,4 +50,7 @@ export function DiscoverScreen({ navigation }: ScreenProps<"Discover">) {
   );
 }
 
-const styles = StyleSheet.create({ top: { gap: space.lg }, links: { gap: space.md } });
+const styles = StyleSheet.create({
+  top: { gap: space.lg, paddingTop: space.md },
+  links: { gap: space.md },
+});
