@@ -1,0 +1,16 @@
+export const strings = {
+  title: "Saved",
+  favourites: "Favourites",
+  mustVisit: "Must-visit",
+  empty: "Tap a heart to save",
+  emptyMessage: "Venues, vendors and pieces that you like stay here, on this device only.",
+  browse: "Browse venues",
+  noMustVisits: "Add vendors from their page or from Near Me, then put them in walking order.",
+  progress: (visited: number, total: number) => `${visited} of ${total} visited`,
+  showMore: (count: number) => `Show ${count} more`,
+  visited: (name: string) => `Visited ${name}`,
+  stop: (position: number) => `Stop ${position + 1}`,
+  reorder: (name: string) => `Reorder ${name}`,
+  reorderHint: "Hold and drag, or tap for choices",
+  moves: { top: "Move to top", up: "Move up", down: "Move down" },
+};
