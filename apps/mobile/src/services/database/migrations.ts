@@ -58,9 +58,10 @@ const MIGRATIONS = [
    CREATE TABLE settings (
      units TEXT NOT NULL CHECK (units IN ('mi', 'km')),
      alertRadiusM INTEGER NOT NULL CHECK (alertRadiusM BETWEEN 50 AND 500),
-     alertsEnabled INTEGER NOT NULL
+     alertsEnabled INTEGER NOT NULL,
+     alertsObstacle TEXT
    );
-   INSERT INTO settings VALUES ('mi', 150, 0);`,
+   INSERT INTO settings VALUES ('mi', 150, 0, NULL);`,
 ];
 
 export async function migrate(connection: SQLiteDatabase): Promise<void> {

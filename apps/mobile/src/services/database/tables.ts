@@ -79,4 +79,8 @@ export const settings = sqliteTable("settings", {
   units: text({ enum: ["mi", "km"] }).notNull(),
   alertRadiusM: integer().notNull(),
   alertsEnabled: flag(),
+  /** Why alerts went off, kept until the visitor has seen it. */
+  alertsObstacle: text({
+    enum: ["notifications", "servicesOff", "location", "precise", "always", "failed"],
+  }),
 });
