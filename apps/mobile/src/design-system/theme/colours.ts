@@ -23,6 +23,8 @@ export interface Colours {
   onFill: string;
   onGradient: string;
   heart: string;
+  /** The location dot and the route, in the blue that people know from other maps. */
+  position: string;
   border: string;
   /** The edge of a field or an unchecked control. */
   outline: string;
@@ -52,6 +54,7 @@ export const lightColours: Colours = {
   onFill: "#FFFFFF",
   onGradient: "#FFFFFF",
   heart: "#C44536",
+  position: "#2F6FB5",
   border: "#EBEBE8",
   outline: "#8A8A85",
   scrim: "rgba(0, 0, 0, 0.4)",
@@ -82,6 +85,7 @@ export const darkColours: Colours = {
   onFill: "#191613",
   onGradient: "#FFFFFF",
   heart: "#D87264",
+  position: "#6FA8E6",
   border: "#38332E",
   outline: "#8A8A85",
   scrim: "rgba(0, 0, 0, 0.72)",

@@ -1,4 +1,4 @@
-import { type Guide, perGuide } from "@antique-show/shared/guide";
+import { perGuide } from "@antique-show/shared/guide";
 import { readItemTags, STYLE_MATCH_CATEGORIES } from "@antique-show/types";
 import { StyleSheet } from "react-native";
 
