@@ -1,7 +1,14 @@
 import { aCatalogue, aVenue } from "@antique-show/testing";
 import { afterEach, describe, expect, it, vi } from "vitest";
 
-import { formatDay, formatHours, formatOpenState, openStateOf, showTimeAt } from "./index.ts";
+import {
+  formatDay,
+  formatHours,
+  formatOpenState,
+  isShowRunning,
+  openStateOf,
+  showTimeAt,
+} from "./index.ts";
 
 const entry = (day, open, close) => ({ date: `2027-03-${day}`, open, close });
 
@@ -42,7 +49,7 @@ describe("the show's clock", () => {
   });
 
   it("runs from the first minute of the start date to the last of the end date", () => {
-    const isRunning = (instant) => showTimeAt(aCatalogue().show, Date.parse(instant)).isRunning;
+    const isRunning = (instant) => isShowRunning(aCatalogue().show, Date.parse(instant));
     expect(
       ["26T04:59", "26T05:00", "29T04:59", "29T05:00"].map((at) => isRunning(`2027-03-${at}Z`))
     ).toEqual([false, true, true, false]);

@@ -2,6 +2,8 @@ import type { Show } from "@antique-show/types";
 
 export const MINUTES_PER_DAY = 24 * 60;
 
+export type ShowCalendar = Pick<Show, "startDate" | "endDate" | "timeZone">;
+
 /** What a clock on the show's grounds reads, wherever the phone thinks it is. */
 export interface ShowTime {
   /** Today at the show, as YYYY-MM-DD. */
@@ -10,7 +12,7 @@ export interface ShowTime {
   minute: number;
   /** Whether today is one of the show's dates. The end date counts. */
   isRunning: boolean;
-  show: Show;
+  show: ShowCalendar;
 }
 
 // Building a formatter costs far more than using one, above all on Hermes.
@@ -32,12 +34,12 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-export function isShowDate(show: Show, date: string): boolean {
+export function isShowDate(show: ShowCalendar, date: string): boolean {
   return date >= show.startDate && date <= show.endDate;
 }
 
 /** Reads the clock from Intl's parts, since Hermes cannot parse a localised date back. */
-export function showTimeAt(show: Show, now: number): ShowTime {
+export function showTimeAt(show: ShowCalendar, now: number): ShowTime {
   const parts = formatterFor(show.timeZone).formatToParts(now);
   const part = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((candidate) => candidate.type === type)?.value);
@@ -46,4 +48,8 @@ export function showTimeAt(show: Show, now: number): ShowTime {
   const wallClock = Date.UTC(part("year"), part("month") - 1, part("day"), hour, part("minute"));
   const date = new Date(wallClock).toISOString().slice(0, 10);
   return { date, minute: wallClock / 60_000, isRunning: isShowDate(show, date), show };
+}
+
+export function isShowRunning(show: ShowCalendar, now: number): boolean {
+  return showTimeAt(show, now).isRunning;
 }

@@ -3,6 +3,13 @@ export const strings = {
   backToCar: "Back to car",
   saved: "Parking saved",
   deleted: "Parking spot deleted",
+  car: {
+    name: "My car",
+    addLabel: "Add label",
+    editLabel: "Edit label",
+    remove: "Delete parking spot",
+    savedAt: (when: string) => `Saved ${when}`,
+  },
   replace: {
     title: "Replace your parking spot?",
     message: (label: string) =>

@@ -36,4 +36,16 @@ export const strings = {
     title: "Can't find your position",
     message: "Step outside if you can. The app keeps trying.",
   },
+  leg: {
+    here: "Right here",
+    atStart: "At start",
+    within: (error: string) => `< ${error}`,
+    spokenWithin: (error: string) => `within ${error}`,
+    roughly: (distance: string) => `~${distance}`,
+    spokenRoughly: (distance: string) => `about ${distance}`,
+    minutes: (minutes: number) => `${minutes} min`,
+    hours: (hours: number) => `${hours} h`,
+    spokenMinutes: (minutes: number) => `${minutes} minute${minutes === 1 ? "" : "s"} on foot`,
+    spokenHours: (hours: number) => `${hours} hours on foot`,
+  },
 };

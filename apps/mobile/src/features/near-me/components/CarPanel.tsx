@@ -4,11 +4,10 @@ import { StyleSheet } from "react-native";
 import { Button, IconButton, Row } from "@/design-system";
 import { useOpenMap } from "@/navigation/routes";
 import type { ParkingSpot } from "@/shared/parking/parkingSpot";
-import { strings as parkingStrings } from "@/shared/parking/strings";
+import { strings } from "@/shared/parking/strings";
 import type { ParkingFlow } from "@/shared/parking/useParkingFlow";
+import type { LegWords } from "@/shared/position/describeLeg";
 
-import type { LegWords } from "../describeLeg";
-import { strings } from "../strings";
 import { PlacePanel } from "./PlacePanel";
 
 interface CarPanelProps {
@@ -29,7 +28,7 @@ export function CarPanel({ spot, words, parking }: CarPanelProps) {
         <Button
           size="small"
           icon="map-outline"
-          label={parkingStrings.backToCar}
+          label={strings.backToCar}
           style={styles.grow}
           onPress={() => openMap({ to: "car" })}
         />
@@ -46,7 +45,7 @@ export function CarPanel({ spot, words, parking }: CarPanelProps) {
         <Button
           kind="grey"
           size="small"
-          label={parkingStrings.saveHere}
+          label={strings.saveHere}
           busy={parking.isSaving}
           style={styles.fill}
           onPress={parking.save}

@@ -13,8 +13,8 @@ import {
   useColours,
   useIsCramped,
 } from "@/design-system";
+import type { LegWords } from "@/shared/position/describeLeg";
 
-import type { LegWords } from "../describeLeg";
 import { Direction } from "./Direction";
 
 interface EssentialTileProps extends Pick<TouchableProps, "aria-label" | "onPress" | "disabled"> {

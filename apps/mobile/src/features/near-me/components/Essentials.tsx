@@ -3,15 +3,17 @@ import type { EssentialKind, Point } from "@antique-show/types";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, GUTTER, type IconName, Row, space } from "@/design-system";
+import { Button, GUTTER, Row, space } from "@/design-system";
 import { useOpenMap } from "@/navigation/routes";
 import { useGuide } from "@/shared/catalogue/useGuide";
 import { useParkingSpot } from "@/shared/parking/parkingSpot";
 import { strings as parkingStrings } from "@/shared/parking/strings";
 import { useParkingFlow } from "@/shared/parking/useParkingFlow";
+import { ESSENTIAL_ICONS } from "@/shared/pictures/icons";
+import { describeLeg } from "@/shared/position/describeLeg";
 import { useLatestFix } from "@/shared/position/usePosition";
+import { strings as sharedStrings } from "@/shared/strings";
 
-import { describeLeg } from "../describeLeg";
 import type { Origin } from "../hooks/useOrigin";
 import { strings } from "../strings";
 import { CarPanel } from "./CarPanel";
@@ -19,11 +21,6 @@ import { EssentialTile } from "./EssentialTile";
 import { PlacePanel } from "./PlacePanel";
 
 const KINDS = ["restroom", "atm", "food"] as const;
-const ICONS: Record<EssentialKind, IconName> = {
-  restroom: "human-male-female",
-  atm: "cash",
-  food: "food",
-};
 
 interface EssentialsProps {
   origin: Origin;
@@ -56,8 +53,8 @@ export const Essentials = memo(function Essentials({ origin }: EssentialsProps) 
         {nearest.map(({ kind, place }) => (
           <EssentialTile
             key={kind}
-            icon={ICONS[kind]}
-            name={strings.essentials[kind]}
+            icon={ESSENTIAL_ICONS[kind]}
+            name={sharedStrings.essentialKinds[kind]}
             detail={place ? wordsTo(place) : strings.noneListed}
             disabled={!place}
             {...toggleProps(kind)}
@@ -65,12 +62,12 @@ export const Essentials = memo(function Essentials({ origin }: EssentialsProps) 
         ))}
         <EssentialTile
           icon="car"
-          name={strings.car.name}
+          name={parkingStrings.car.name}
           isBusy={parking.isSaving}
           {...(spot
             ? { detail: wordsTo(spot), ...toggleProps("car") }
             : {
-                detail: strings.car.saveShort,
+                detail: strings.saveSpot,
                 "aria-label": parkingStrings.saveHere,
                 onPress() {
                   setOpened("car");
@@ -81,7 +78,7 @@ export const Essentials = memo(function Essentials({ origin }: EssentialsProps) 
       </Row>
       {openedPlace && (
         <PlacePanel
-          title={openedPlace.name ?? strings.essentials[openedPlace.kind]}
+          title={openedPlace.name ?? sharedStrings.essentialKinds[openedPlace.kind]}
           words={wordsTo(openedPlace)}
         >
           <Button

@@ -16,8 +16,8 @@ import {
 import { useAppNavigation } from "@/navigation/routes";
 import { describePlace, tagLabel } from "@/shared/catalogue/listing";
 import { OPEN_TONES } from "@/shared/hours/OpenBadge";
+import { describeLeg, type Precision } from "@/shared/position/describeLeg";
 
-import { describeLeg, type Precision } from "../describeLeg";
 import { strings } from "../strings";
 import { RowActions } from "./RowActions";
 import { Signpost } from "./Signpost";

@@ -2,8 +2,8 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, Row, space, Text } from "@/design-system";
+import type { LegWords } from "@/shared/position/describeLeg";
 
-import type { LegWords } from "../describeLeg";
 import { Signpost } from "./Signpost";
 
 interface PlacePanelProps extends PropsWithChildren {

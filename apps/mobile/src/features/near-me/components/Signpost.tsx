@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { radius, space, Text, themedStyles, useIsCramped } from "@/design-system";
+import type { LegWords } from "@/shared/position/describeLeg";
 
-import type { LegWords } from "../describeLeg";
 import { Direction } from "./Direction";
 
 interface SignpostProps {

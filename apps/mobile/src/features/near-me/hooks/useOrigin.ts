@@ -2,10 +2,9 @@ import { isPoor } from "@antique-show/shared/nearby";
 import type { Point, Venue } from "@antique-show/types";
 import { useMemo } from "react";
 
+import type { Precision } from "@/shared/position/describeLeg";
 import { type Position, usePosition, useStaleMinutes } from "@/shared/position/usePosition";
 import { useSettings } from "@/shared/settings/useSettings";
-
-import type { Precision } from "../describeLeg";
 
 /** Where the list is measured from: her position, or a venue that she is planning from. */
 export interface Origin extends Precision {
