@@ -8,16 +8,17 @@ import type { Match, Search } from "./search.ts";
 
 const NEUTRALS: readonly Colour[] = ["black", "white", "grey", "cream", "beige", "brown", "navy"];
 const METAL_MASK = colourMask(METALS);
-const QUIET_MASK = colourMask(NEUTRALS) | METAL_MASK;
+const STRONG_MASK = ~(colourMask(NEUTRALS) | METAL_MASK);
 /** These stay in the list, but nothing tells us that the outfit has a collar and cuffs. */
-const NEED_A_SHIRT: readonly Kind[] = ["tie", "tie clip", "cufflinks"];
+const NEED_A_SHIRT: readonly Kind[] = ["tie", "tie clip", "cravat", "cufflinks"];
 const FEWEST_PIECES = 2;
 const SCORE_PER_KM = 0.01;
 const FAR_KM = 20;
 
 interface Option {
   match: Match;
-  metals: number;
+  /** Whether it has any colour that the query asks for. */
+  echoes: boolean;
   /** Its strong colours that the outfit did not ask for. */
   accents: number;
 }
@@ -31,10 +32,11 @@ export interface Slot extends Option {
 /** A jewel, a scarf and an accessory that go together. A place that nothing can fill is left out. */
 export type Ensemble = readonly Slot[];
 
-/** Two pieces clash when one is all gold and the other all silver, or each adds its own colour. */
+const agree = (a: number, b: number) => a === 0 || b === 0 || (a & b) !== 0;
+
+/** Two pieces clash when each adds a strong colour of its own. */
 function goTogether(a: Option, b: Option): boolean {
-  const agree = (x: number, y: number) => x === 0 || y === 0 || (x & y) !== 0;
-  return a.match.id !== b.match.id && agree(a.metals, b.metals) && agree(a.accents, b.accents);
+  return a.match.id !== b.match.id && agree(a.accents, b.accents);
 }
 
 /** The options that go with all the others, best first, but those at the same venues before them. */
@@ -54,29 +56,32 @@ export function venueIdsOf(ensemble: Ensemble): string[] {
   return [...new Set(ensemble.map(({ match }) => match.vendor.venueId))];
 }
 
-/** Wholeness counts most, then open booths, then few venues, then the score less the journey. */
+/** Wholeness counts most, then open booths, few venues, her colours, and the score less the trip. */
 function meritOf(ensemble: Ensemble, { surroundings }: Search): number {
   let sum = -10 * venueIdsOf(ensemble).length;
-  for (const { match } of ensemble) {
+  for (const { match, echoes } of ensemble) {
     const isShut = surroundings?.isOpen(match.vendor) === false;
     const km = Math.min(FAR_KM, (surroundings?.metresTo?.(match.vendor) ?? 0) / 1000);
-    sum += 1000 - (isShut ? 100 : 0) + match.score - km * SCORE_PER_KM;
+    sum += 1000 - (isShut ? 100 : 0) - (echoes ? 0 : 4) + match.score - km * SCORE_PER_KM;
   }
   return sum;
 }
 
-/** The results of a category that she could wear with this outfit. */
+/** The results of a category that she could wear with this outfit, those in its colours first. */
 function optionsFor(guide: Guide, search: Search, category: Category): Option[] {
-  const wanted = colourMask(search.query.colours) & ~QUIET_MASK;
+  const wanted = colourMask(search.query.colours);
   const filters = { ...search.filters, categories: [category] };
-  return rankPieces(guide, { ...search, filters }).flatMap((match) => {
-    const colours = colourMask(match.tags.colours);
-    const accents = colours & ~QUIET_MASK & ~wanted;
-    // A neutral outfit can take a new colour. One with a strong colour of its own cannot.
-    const clashes = wanted !== 0 && accents !== 0 && (colours & wanted) === 0;
-    const needsShirt = NEED_A_SHIRT.some((kind) => kind === match.tags.kind);
-    return clashes || needsShirt ? [] : { match, metals: colours & METAL_MASK, accents };
-  });
+  return rankPieces(guide, { ...search, filters })
+    .flatMap((match) => {
+      const colours = colourMask(match.tags.colours);
+      const suits =
+        agree(colours & METAL_MASK, wanted & METAL_MASK) &&
+        agree(colours & STRONG_MASK, wanted & STRONG_MASK) &&
+        !NEED_A_SHIRT.some((kind) => kind === match.tags.kind);
+      const accents = colours & STRONG_MASK & ~wanted;
+      return suits ? { match, echoes: (colours & wanted) !== 0, accents } : [];
+    })
+    .sort((a, b) => Number(b.echoes) - Number(a.echoes));
 }
 
 /** The best look from the results of each category, under her other filters. */

@@ -31,6 +31,9 @@ export const STYLES_FOR_LOOK: Record<Style, readonly [Style, ...Style[]]> = {
   industrial: ["minimalist", "mid-century", "gothic", "art-deco"],
 };
 
+/** These say how dressed up an outfit is, and little about which pieces suit it. */
+export const DRESS_CODES: readonly Style[] = ["casual", "formal"];
+
 /** For each occasion, the styles that belong there, best first. */
 export const STYLES_FOR_OCCASION: Record<Occasion, readonly [Style, Style, ...Style[]]> = {
   day: ["casual", "bohemian", "retro", "folk", "western", "rustic", "coastal", "minimalist"],
