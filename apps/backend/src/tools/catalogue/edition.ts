@@ -12,7 +12,7 @@ import { sampleVersion } from "../sample/calendar.ts";
 import { assemble } from "./assemble.ts";
 import { describeChanges } from "./changes.ts";
 import { checkIds } from "./checks/ids.ts";
-import { checkPlaces } from "./checks/places.ts";
+import { checkPlaces, essentialsInReach } from "./checks/places.ts";
 import { checkSchedule } from "./checks/schedule.ts";
 import { checkStock } from "./checks/stock.ts";
 import { asOnlyWriter, install } from "./data-folder-writer.ts";
@@ -76,8 +76,9 @@ async function begin(path: string, { dataDir, clock = Date.now, onPhoto }: Editi
       return { changes: [], ...findings.describe() };
     }
     const current = await readCurrent(dataDir, findings);
+    const carried = { ...draft, essentials: essentialsInReach(draft) };
     const now = clock();
-    const catalogue = assemble(draft, {
+    const catalogue = assemble(carried, {
       catalogueVersion: versionAfter(current, now),
       updatedAt: new Date(now).toISOString(),
       photoUrls,

@@ -64,8 +64,9 @@ export function dateAmong(others: Cell[]): (cell: Cell) => string {
   return (cell) => {
     if (cell instanceof Date) {
       // A workbook's dates have no zone, and arrive as UTC, sometimes a moment short of midnight.
-      const date = toIso(new Date(+cell + 1000).toJSON()?.slice(0, 10).split("-") ?? []);
-      if (!date || date < "1905") {
+      const day = new Date(+cell + 1000);
+      const date = day.getUTCFullYear() > 1904 && toIso(day.toISOString().split(/[-T]/));
+      if (!date) {
         throw new InputError("This is not a date with a year, such as 2027-03-26.");
       }
       return date;

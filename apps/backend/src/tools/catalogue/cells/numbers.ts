@@ -3,7 +3,7 @@ import { MAX_PRICE } from "../limits.ts";
 import { type Cell, readText } from "./text.ts";
 
 const PLAIN = /^\d*\.?\d+(e[+-]?\d+)?$/i;
-const GROUPED = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*|\d+)(?:(?!\2)[.,](\d{1,2})|[.,]()|$)$/;
+const GROUPED = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*|\d+)(?:([.,])(\d{1,2}))?$/;
 const LONG_DECIMAL = /^[1-9]\d{0,2}(,\d{3})+\.\d+$/;
 const NO_PRICE = /^(n\/?a|tb[acd]|poa|ask|ask for price|on request|[-–—])$/i;
 const DEGREES =
@@ -24,8 +24,8 @@ function readAmount(digits: string, typed: string, example: string): number {
   if (PLAIN.test(digits) || LONG_DECIMAL.test(digits)) {
     return Number(digits.replaceAll(",", ""));
   }
-  const [, whole, , cents = "0"] = GROUPED.exec(digits) ?? [];
-  if (whole === undefined) {
+  const [, whole, thousandsMark, decimalMark, cents = "0"] = GROUPED.exec(digits) ?? [];
+  if (!whole || (decimalMark && decimalMark === thousandsMark)) {
     throw new InputError(`${quote(typed)} is not ${example}.`);
   }
   return Number(`${whole.replace(/\D/g, "")}.${cents}`);

@@ -50,7 +50,11 @@ export function readList(cell: Cell): string[] {
 }
 
 /** A name without its case, spacing or punctuation. */
-export const foldName = (name: string): string => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+export const foldName = (name: string): string =>
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, "");
 
 /** Reads one of a few words, each given with the other words that mean it. */
 export function choiceOf<Word extends string>(choices: [Word, ...string[]][]) {

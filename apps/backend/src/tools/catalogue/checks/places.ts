@@ -79,17 +79,21 @@ export function checkPlaces({ show, venues, vendors, essentials }: Draft): void 
       row.warn("lat", `This booth is ${kilometres(distanceBetween(point, venue))} from its venue.`);
     }
   }
+}
 
-  const centre = show?.centre ?? middleOf([...venueById.values()]);
-  if (show && isNear(centre)) {
-    for (const essential of essentials.filter(isNear)) {
-      if (distanceBetween(essential, centre) > show.essentialsRadiusM) {
-        essential.row.warn(
-          "lat",
-          `This is over ${show.essentialsRadiusM} m from the show's centre, so visitors will not ` +
-            "see it. Raise essentialsRadiusM in the show sheet."
-        );
-      }
+/** The essentials that the catalogue carries. Each of the others gets a warning. */
+export function essentialsInReach({ show, venues, essentials }: Draft): Draft["essentials"] {
+  const centre = show?.centre ?? middleOf(venues);
+  const radius = show?.essentialsRadiusM ?? Infinity;
+  return essentials.filter((essential) => {
+    const isInReach = distanceBetween(essential, centre) <= radius;
+    if (!isInReach) {
+      essential.row.warn(
+        "lat",
+        `This is over ${radius} m from the show's centre, so it is left out. ` +
+          "To keep it, raise essentialsRadiusM in the show sheet."
+      );
     }
-  }
+    return isInReach;
+  });
 }

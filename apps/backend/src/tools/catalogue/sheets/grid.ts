@@ -33,6 +33,9 @@ export function findHeader(sheet: SheetName, lines: Line[]) {
     .sort((a, b) => b.score - a.score)[0];
 }
 
+const saysTotal = (cell: Cell) =>
+  typeof cell === "string" && /^\s*(grand )?totals?:?\s*$/i.test(cell);
+
 const letterOf = (index: number): string =>
   (index < 26 ? "" : letterOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
@@ -72,5 +75,11 @@ export function readGrid(
   for (const column of required.filter((name) => !(name in table.keys))) {
     findings.error(place(column), "The header lacks this column.");
   }
-  return body.map(({ number, cells }) => new Row(table, number, cells));
+  const rows = body.map(({ number, cells }) => new Row(table, number, cells));
+  const last = rows.at(-1);
+  if (last && body.at(-1)?.cells.some(saysTotal) && !required.every((name) => last.has(name))) {
+    findings.warn(last.place(), "This row of totals is left out.");
+    rows.pop();
+  }
+  return rows;
 }

@@ -1,7 +1,7 @@
 import { readdir } from "node:fs/promises";
 import { join, parse as parsePath } from "node:path";
 
-import { CsvError, type Options, parse } from "csv-parse/sync";
+import { CsvError, parse } from "csv-parse/sync";
 
 import { type Findings, InputError } from "../findings.ts";
 import { findHeader, hasContent, type Line, readGrid, refuseLongSheet } from "../sheets/grid.ts";
@@ -12,18 +12,21 @@ import { gatherSheets, readLimited, type Source } from "./source.ts";
 const DELIMITERS = [",", ";", "\t"];
 /** A spreadsheet can save this many rows, nearly all of them empty. */
 const SPREADSHEET_ROWS = 1_048_576;
-const HEAD_BYTES = 50_000;
+const HEAD_LENGTH = 50_000;
 const OPEN_QUOTE = 'A quotation mark (") opens here and is not closed. Remove it, or close it.';
 /** Stands for the rest of a file whose last quotation never ends. */
 const UNCLOSED = ['"\n'];
 
-function parseLines(bytes: Buffer, options: Options): Line[] {
+/** csv-parse can follow a byte-order mark itself, but then garbles UTF-16 as it trims. */
+const decode = (bytes: Buffer) =>
+  new TextDecoder(bytes[0] === 0xff ? "utf-16le" : "utf-8").decode(bytes);
+
+function parseLines(text: string, delimiter: string): Line[] {
   const lines: Line[] = [];
   let number = 0;
   try {
-    parse(bytes, {
-      ...options,
-      bom: true,
+    parse(text, {
+      delimiter,
       ltrim: true,
       record_delimiter: ["\r\n", "\n", "\r"],
       relax_column_count: true,
@@ -50,21 +53,21 @@ function parseLines(bytes: Buffer, options: Options): Line[] {
 }
 
 /** The delimiter is whichever one splits the header into the most known columns. */
-function findDelimiter(sheet: SheetName, bytes: Buffer) {
-  const start = bytes.subarray(0, HEAD_BYTES);
+function findDelimiter(sheet: SheetName, text: string) {
+  const start = text.slice(0, HEAD_LENGTH);
   return DELIMITERS.flatMap((delimiter) => {
-    const header = findHeader(sheet, parseLines(start, { delimiter }));
+    const header = findHeader(sheet, parseLines(start, delimiter));
     return header ? [{ delimiter, header }] : [];
   }).sort((a, b) => b.header.score - a.header.score)[0];
 }
 
-function readCsv(sheet: SheetName, label: string, bytes: Buffer, findings: Findings): Row[] {
-  const found = findDelimiter(sheet, bytes);
+function readCsv(sheet: SheetName, label: string, text: string, findings: Findings): Row[] {
+  const found = findDelimiter(sheet, text);
   if (!found) {
-    return readGrid(sheet, label, parseLines(bytes.subarray(0, HEAD_BYTES), {}), findings);
+    return readGrid(sheet, label, parseLines(text.slice(0, HEAD_LENGTH), ","), findings);
   }
   const { delimiter, header } = found;
-  const lines = parseLines(bytes, { delimiter });
+  const lines = parseLines(text, delimiter);
   const width = header.cells.length;
   const body = lines.slice(header.index + 1);
   const endsInDelimiter = body.length > 1 && body.every(({ cells }) => cells.length > width);
@@ -110,7 +113,7 @@ export async function readCsvFolder(folder: string, findings: Findings): Promise
   const sheets = await gatherSheets(
     files,
     async (sheet, { label }) =>
-      readCsv(sheet, label, await readLimited(join(folder, label)), findings),
+      readCsv(sheet, label, decode(await readLimited(join(folder, label))), findings),
     findings
   );
   return { sheets };
