@@ -1,3 +1,22 @@
+const { createElement, useEffect, useImperativeHandle } = require("react");
 const { View } = require("react-native");
 
-module.exports = { __esModule: true, default: View, Marker: View, Polyline: View };
+/** What the app has asked of the provider's map. */
+const provider = { mounts: 0, region: undefined, markerRenders: [] };
+
+function MapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ animateToRegion: (region) => (provider.region = region) }));
+  useEffect(() => {
+    provider.mounts++;
+    props.onMapReady();
+  }, []);
+  return createElement(View, props);
+}
+
+function Marker({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ hideCallout() {} }));
+  provider.markerRenders.push(props.testID);
+  return createElement(View, props);
+}
+
+module.exports = { __esModule: true, default: MapView, Marker, Polyline: View, provider };

@@ -10,11 +10,8 @@ export const strings = {
   admission: "Admission",
   notListed: "Not listed",
   hours: "Hours",
-  noHours: "Hours not listed",
   closed: "Closed",
-  today: "Today",
   showOnMap: "Show on map",
   navigate: "Navigate",
-  vendors: "Vendors",
   noVendors: "No vendors are listed here yet.",
 };

@@ -1,0 +1,82 @@
+import {
+  type Bounds,
+  groundsOf,
+  type Outline,
+  pixelOf,
+  type Viewport,
+  visibleBounds,
+} from "@antique-show/shared/clusters";
+import type { Point } from "@antique-show/types";
+import { useId } from "react";
+import Svg, { Circle, Defs, Pattern, Polygon, Polyline, Rect } from "react-native-svg";
+
+import { useColours } from "@/design-system";
+
+import { useGuide } from "../../catalogue/useGuide";
+import { type EngineProps, ROUTE_WIDTH } from "./engine";
+import { DOT_OPACITY, DOT_PITCH, DOT_RADIUS, groundColours, SITE_EDGE_OPACITY } from "./ground";
+
+interface PlanGroundProps extends Pick<EngineProps, "route"> {
+  viewport: Viewport;
+}
+
+const meet = (a: Bounds, b: Bounds) =>
+  a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
+
+export function PlanGround({ viewport, route }: PlanGroundProps) {
+  const guide = useGuide();
+  const colours = useColours();
+  const ground = groundColours(colours);
+  const dotsId = useId();
+  const visible = visibleBounds(viewport);
+  const grounds = groundsOf(guide).filter(({ surroundings }) => meet(surroundings.bounds, visible));
+  const trace = (points: readonly Point[]) =>
+    points.map((point) => pixelOf(point, viewport)).flatMap(({ x, y }) => [x, y]);
+  const around = ({ ring }: Outline) => trace(ring);
+  const origin = pixelOf(guide.centre, viewport);
+
+  return (
+    <Svg aria-hidden width={viewport.width} height={viewport.height}>
+      <Defs>
+        <Pattern
+          id={dotsId}
+          x={origin.x % DOT_PITCH}
+          y={origin.y % DOT_PITCH}
+          width={DOT_PITCH}
+          height={DOT_PITCH}
+          patternUnits="userSpaceOnUse"
+        >
+          <Circle
+            cx={DOT_PITCH / 2}
+            cy={DOT_PITCH / 2}
+            r={DOT_RADIUS}
+            fill={ground.dots}
+            opacity={DOT_OPACITY}
+          />
+        </Pattern>
+      </Defs>
+      {grounds.map(({ venueId, surroundings }) => (
+        <Polygon key={venueId} points={around(surroundings)} fill={ground.surroundings} />
+      ))}
+      <Rect width={viewport.width} height={viewport.height} fill={`url(#${dotsId})`} />
+      {grounds.map(({ venueId, category, site }) => (
+        <Polygon
+          key={venueId}
+          points={around(site)}
+          fill={ground.site(category).tint}
+          stroke={ground.site(category).ink}
+          strokeOpacity={SITE_EDGE_OPACITY}
+        />
+      ))}
+      {route && (
+        <Polyline
+          testID="route-line"
+          points={trace(route)}
+          stroke={colours.position}
+          strokeWidth={ROUTE_WIDTH}
+          strokeLinecap="round"
+        />
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,63 @@
+import type { CaptionSide, PlaceKind } from "@antique-show/shared/clusters";
+import type { Point } from "@antique-show/types";
+
+import { TOUCH_TARGET } from "@/design-system";
+
+export const CAPTION_WIDTH = 104;
+const FLAG_HEIGHT = 56;
+const DOT_SIZE = 28;
+
+export type MarkerKind = PlaceKind | "car";
+
+export interface Caption {
+  text: string;
+  side: CaptionSide;
+  width: number;
+}
+
+export type MarkerLook =
+  | { shape: "pin"; kind: PlaceKind; isSaved: boolean; caption?: Caption }
+  /** `badges` are the essentials inside it, which must show from any height. */
+  | { shape: "cluster"; kind: PlaceKind; count: number; badges: PlaceKind[]; caption?: Caption }
+  /** Stands above its point, so that what lies there still shows. */
+  | { shape: "flag"; kind: MarkerKind }
+  | { shape: "dot" };
+
+/** Higher shapes are drawn over lower ones. */
+export const LAYERS: Record<MarkerLook["shape"], number> = { pin: 0, cluster: 0, dot: 1, flag: 2 };
+
+/** Plain data, so that two markers can be compared. */
+export interface MapMarker extends Point {
+  id: string;
+  label: string;
+  look: MarkerLook;
+}
+
+/** The marker's size, and where in it the point lies. */
+export function boxOf(look: MarkerLook) {
+  if (look.shape === "dot") {
+    return { width: DOT_SIZE, height: DOT_SIZE, x: DOT_SIZE / 2, y: DOT_SIZE / 2 };
+  }
+  const middle = TOUCH_TARGET / 2;
+  if (look.shape === "flag") {
+    return { width: TOUCH_TARGET, height: FLAG_HEIGHT, x: middle, y: FLAG_HEIGHT };
+  }
+  const width = TOUCH_TARGET + (look.caption?.width ?? 0);
+  const x = look.caption?.side === "left" ? width - middle : middle;
+  return { width, height: TOUCH_TARGET, x, y: middle };
+}
+
+export interface MarkerProps {
+  marker: MapMarker;
+  /** Without it the marker is only a picture. */
+  onPress?: (id: string) => void;
+}
+
+/** For `memo`: markers are built afresh whenever the map moves, but few of them change. */
+export function isSameMarker(before: MarkerProps, after: MarkerProps): boolean {
+  return (
+    before.onPress === after.onPress &&
+    (before.marker === after.marker ||
+      JSON.stringify(before.marker) === JSON.stringify(after.marker))
+  );
+}
