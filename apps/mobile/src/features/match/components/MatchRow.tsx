@@ -9,6 +9,8 @@ import { ListingRow } from "@/shared/rows/ListingRow";
 import { strings } from "../strings";
 import { Journey } from "./Journey";
 
+const PICTURE_SIZE = 104;
+
 interface MatchRowProps {
   id: string;
   score: number;
@@ -23,6 +25,7 @@ export const MatchRow = memo(function MatchRow({ id, score, reason, ...journey }
     <ListingRow
       id={id}
       testID={`result-${id}`}
+      pictureSize={PICTURE_SIZE}
       lead={
         <Row wrap>
           <Badge tone="accent" label={strings.results.percent(percentOf(score))} />
