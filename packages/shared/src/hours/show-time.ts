@@ -2,7 +2,7 @@ import type { Show } from "@antique-show/types";
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-export type ShowCalendar = Pick<Show, "startDate" | "endDate" | "timeZone">;
+type ShowCalendar = Pick<Show, "startDate" | "endDate" | "timeZone">;
 
 /** What a clock on the show's grounds reads, wherever the phone thinks it is. */
 export interface ShowTime {
@@ -12,7 +12,7 @@ export interface ShowTime {
   minute: number;
   /** Whether today is one of the show's dates. The end date counts. */
   isRunning: boolean;
-  show: ShowCalendar;
+  show: Show;
 }
 
 // Building a formatter costs far more than using one, above all on Hermes.
@@ -39,7 +39,7 @@ export function isShowDate(show: ShowCalendar, date: string): boolean {
 }
 
 /** Reads the clock from Intl's parts, since Hermes cannot parse a localised date back. */
-export function showTimeAt(show: ShowCalendar, now: number): ShowTime {
+function readClock(show: ShowCalendar, now: number): Omit<ShowTime, "show"> {
   const parts = formatterFor(show.timeZone).formatToParts(now);
   const part = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((candidate) => candidate.type === type)?.value);
@@ -47,9 +47,13 @@ export function showTimeAt(show: ShowCalendar, now: number): ShowTime {
   const hour = part("hour") % 24;
   const wallClock = Date.UTC(part("year"), part("month") - 1, part("day"), hour, part("minute"));
   const date = new Date(wallClock).toISOString().slice(0, 10);
-  return { date, minute: wallClock / 60_000, isRunning: isShowDate(show, date), show };
+  return { date, minute: wallClock / 60_000, isRunning: isShowDate(show, date) };
+}
+
+export function showTimeAt(show: Show, now: number): ShowTime {
+  return { ...readClock(show, now), show };
 }
 
 export function isShowRunning(show: ShowCalendar, now: number): boolean {
-  return showTimeAt(show, now).isRunning;
+  return readClock(show, now).isRunning;
 }
