@@ -24,6 +24,7 @@ function explainListenError(error: unknown, { host, port }: Settings): unknown {
 }
 
 async function start(settings: Settings): Promise<void> {
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- Nest declares these options as a class
   const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(settings), {
     bodyParser: false,
     bufferLogs: true,

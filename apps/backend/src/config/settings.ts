@@ -3,19 +3,6 @@ import { resolve } from "node:path";
 import envPaths from "env-paths";
 import { z } from "zod";
 
-/** A class, so that Nest can inject it by type. */
-export abstract class Settings {
-  abstract readonly port: number;
-  abstract readonly host: string;
-  abstract readonly dataDir: string;
-  abstract readonly modelsDir: string;
-  abstract readonly aiRatePerMinute: number;
-  abstract readonly proxyHops: number;
-  /** The other hosts that the web build was made to call, if any. */
-  abstract readonly webApiUrl: string | undefined;
-  abstract readonly webMapStyleUrl: string | undefined;
-}
-
 export class SettingsError extends Error {}
 
 const userFolders = envPaths("antique-show-guide", { suffix: "" });
@@ -42,8 +29,31 @@ const variablesSchema = z.object({
   EXPO_PUBLIC_MAP_STYLE_URL: webAddress.optional(),
 });
 
+export class Settings {
+  readonly port: number;
+  readonly host: string;
+  readonly dataDir: string;
+  readonly modelsDir: string;
+  readonly aiRatePerMinute: number;
+  readonly proxyHops: number;
+  /** The other hosts that the web build was made to call, if any. */
+  readonly webApiUrl: string | undefined;
+  readonly webMapStyleUrl: string | undefined;
+
+  constructor(variables: z.infer<typeof variablesSchema>) {
+    this.port = variables.PORT;
+    this.host = variables.HOST;
+    this.dataDir = resolve(variables.DATA_DIR);
+    this.modelsDir = resolve(variables.MODELS_DIR);
+    this.aiRatePerMinute = variables.AI_RATE_PER_MINUTE;
+    this.proxyHops = variables.PROXY_HOPS;
+    this.webApiUrl = variables.EXPO_PUBLIC_API_URL;
+    this.webMapStyleUrl = variables.EXPO_PUBLIC_MAP_STYLE_URL;
+  }
+}
+
 /** A blank variable counts as unset. Throws a `SettingsError` that lists every bad one. */
-export function loadSettings(env: NodeJS.ProcessEnv = process.env): Settings {
+export function loadSettings(env = process.env): Settings {
   const given = Object.entries(env)
     .map(([name, value = ""]) => [name, value.trim()])
     .filter(([, value]) => value !== "");
@@ -55,14 +65,5 @@ export function loadSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     });
     throw new SettingsError(lines.join("\n"));
   }
-  return {
-    port: data.PORT,
-    host: data.HOST,
-    dataDir: resolve(data.DATA_DIR),
-    modelsDir: resolve(data.MODELS_DIR),
-    aiRatePerMinute: data.AI_RATE_PER_MINUTE,
-    proxyHops: data.PROXY_HOPS,
-    webApiUrl: data.EXPO_PUBLIC_API_URL,
-    webMapStyleUrl: data.EXPO_PUBLIC_MAP_STYLE_URL,
-  };
+  return new Settings(data);
 }

@@ -4,7 +4,7 @@ import { CatalogueController } from "./catalogue.controller.ts";
 import { CatalogueService } from "./catalogue.service.ts";
 import { PhotosController } from "./photos.controller.ts";
 import { PhotosService } from "./photos.service.ts";
-import { SampleShow } from "./sample-show.ts";
+import { SAMPLE_SHOW, type SampleShow } from "./sample-show.ts";
 
 @Module({
   controllers: [CatalogueController, PhotosController],
@@ -16,7 +16,7 @@ export class CatalogueModule {
     return {
       module: CatalogueModule,
       global: true,
-      providers: [{ provide: SampleShow, useValue: sample }],
+      providers: [{ provide: SAMPLE_SHOW, useValue: sample }],
     };
   }
 }

@@ -1,13 +1,19 @@
 import { createGuide, type Guide } from "@antique-show/shared/guide";
 import type { Catalogue } from "@antique-show/types";
-import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from "@nestjs/common";
+import {
+  Inject,
+  Injectable,
+  Logger,
+  type OnModuleDestroy,
+  type OnModuleInit,
+} from "@nestjs/common";
 
 import { BusyException } from "../../common/busy.exception.ts";
 import { Readiness } from "../../common/readiness.service.ts";
 import { cataloguePath } from "../../config/data-folder.ts";
 import { Settings } from "../../config/settings.ts";
 import { BrokenCatalogueError, readPublished, stampOf } from "./published-file.ts";
-import { SampleShow } from "./sample-show.ts";
+import { SAMPLE_SHOW, type SampleShow } from "./sample-show.ts";
 
 const PART = "catalogue";
 const UNREADABLE = "The published catalogue cannot be read. The server's log has the cause.";
@@ -28,7 +34,7 @@ export class CatalogueService implements OnModuleInit, OnModuleDestroy {
   constructor(
     settings: Settings,
     private readonly readiness: Readiness,
-    private readonly sample: SampleShow
+    @Inject(SAMPLE_SHOW) private readonly sample: SampleShow
   ) {
     this.path = cataloguePath(settings.dataDir);
   }

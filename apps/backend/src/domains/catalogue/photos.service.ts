@@ -1,13 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { Injectable } from "@nestjs/common";
+import { Inject, Injectable } from "@nestjs/common";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 
 import { photosPath } from "../../config/data-folder.ts";
 import { Settings } from "../../config/settings.ts";
-import { SampleShow } from "./sample-show.ts";
+import { SAMPLE_SHOW, type SampleShow } from "./sample-show.ts";
 
 const SAMPLE_CACHE_BYTES = 64 * 1024 * 1024;
 /** Drawing shares Node's four-thread pool with file reads and photo analysis. */
@@ -28,7 +28,7 @@ export class PhotosService {
 
   constructor(
     private readonly settings: Settings,
-    private readonly sample: SampleShow
+    @Inject(SAMPLE_SHOW) private readonly sample: SampleShow
   ) {}
 
   async published(name: string): Promise<Buffer | undefined> {

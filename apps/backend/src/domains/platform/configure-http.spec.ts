@@ -19,7 +19,7 @@ class EchoController {
 }
 
 @Module({ controllers: [EchoController] })
-class EchoModule {}
+class EchoModule {} // eslint-disable-line @typescript-eslint/no-extraneous-class
 
 let backend: TestApp;
 async function start(env = {}) {

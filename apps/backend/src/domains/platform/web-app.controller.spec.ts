@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 
 import { aCatalogue } from "@antique-show/testing";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, test } from "vitest";
 
 import { startApp, type TestApp } from "../../../test/support/start-app.ts";
 import { WEB_BUILD_DIR } from "./web-app.service.ts";
