@@ -61,12 +61,17 @@ describe("cited ids", () => {
   });
 });
 
+it("keeps a budget that was stated on its own for the next question", () => {
+  expect(limitOf(threadOf(asking("My budget is $200", "show me lamps")))).toEqual({ max: 200 });
+});
+
 describe("after “farmhouse table under 500”", () => {
   const limitAfter = (...texts) => limitOf(threadOf(asking("farmhouse table under 500", ...texts)));
 
   it.each([
     "cheaper?",
     "any in blue?",
+    "any with carving?",
     "what about chairs?",
     "show me more",
     "do they come in oak",
@@ -75,13 +80,16 @@ describe("after “farmhouse table under 500”", () => {
     expect(limitAfter("something French", text)).toEqual({ max: 500 });
   });
 
-  it.each(["art deco lamps", "and where can I eat?", "something to sit on", "any price"])(
-    "“%s” has no limit",
-    (text) => {
-      expect(limitAfter(text)).toEqual({});
-      expect(limitAfter(text, "any others?")).toEqual({});
-    }
-  );
+  it.each([
+    "art deco lamps",
+    "and where can I eat?",
+    "something to sit on",
+    "the cheapest thing at the show",
+    "any price",
+  ])("“%s” has no limit", (text) => {
+    expect(limitAfter(text)).toEqual({});
+    expect(limitAfter(text, "any others?")).toEqual({});
+  });
 
   it("a new limit replaces the old one and keeps the subject", () => {
     expect(limitAfter("ok, up to 900")).toEqual({ max: 900 });

@@ -9,18 +9,31 @@ const CARRIES_ON =
 const ABOUT_THE_VISIT = wordSet(
   "eat food lunch dinner breakfast restaurant stay hotel sleep open close hours admission tickets parking restroom toilet bathroom atm"
 );
+const NARROWS =
+  /^(?:(?:got |are there )?any(?:thing)? |something |maybe |only )?(?:in|with|without|from|at)\b/;
+const STARTS_AFRESH = /\b(?:gift|present|(?:at|in) the (?:whole )?show)\b/;
 const POINTS_BACK = wordSet(
   "it one ones they them those these else other others another similar cheaper cheapest pricier dearer bigger smaller expensive"
 );
 const SAYS_NOTHING_NEW = wordSet(
-  `a an the any anything some something in of with made from but not no only just or and to for at is are there
+  `a an the any anything some something in of with made from but not no only just or and to for at is are there ive
   do does you have got i id im we me my can could would like want prefer rather show see find try make let lets that this what which how much
   more less bit little maybe perhaps please ok okay actually hmm well then now too still go up raise
-  colour color style options choices ideas who where sells`
+  colour color style price today options choices ideas who where sells`
 );
 
+/** "My budget is 200" is said for the sake of the question that comes next. */
+function onlyStatesBudget(message: string): boolean {
+  const { limit, rest } = readPriceLimit(message);
+  return (
+    limit !== undefined &&
+    /budget|spend|have|got/i.test(message) &&
+    foldWords(rest).every((word) => SAYS_NOTHING_NEW.has(word))
+  );
+}
+
 /** Whether a message leans on the one before it, as "cheaper?" and "what about lamps?" do. */
-function isFollowUp(message: string): boolean {
+function isFollowUp(message: string, previous: string): boolean {
   const words = foldWords(readPriceLimit(message).rest);
   const phrases = findPhrases(words);
   const namesPiece = phrases.some(({ term }) => term.category);
@@ -29,9 +42,13 @@ function isFollowUp(message: string): boolean {
   }
   const isKnown = (word: string, at: number) =>
     SAYS_NOTHING_NEW.has(word) || phrases.some(({ start, end }) => start <= at && at < end);
+  const text = words.join(" ");
+  const leansBack =
+    NARROWS.test(text) || words.some((word) => POINTS_BACK.has(word)) || words.every(isKnown);
   return (
-    CARRIES_ON.test(words.join(" ")) ||
-    (!namesPiece && (words.some((word) => POINTS_BACK.has(word)) || words.every(isKnown)))
+    CARRIES_ON.test(text) ||
+    onlyStatesBudget(previous) ||
+    (leansBack && !namesPiece && !STARTS_AFRESH.test(text))
   );
 }
 
@@ -39,7 +56,7 @@ function isFollowUp(message: string): boolean {
 export function threadOf({ message, turns }: Question): string[] {
   const asked = [...turns.filter(({ role }) => role === "user").map(({ text }) => text), message];
   let start = asked.length - 1;
-  while (start > 0 && isFollowUp(asked[start] ?? "")) {
+  while (start > 0 && isFollowUp(asked[start] ?? "", asked[start - 1] ?? "")) {
     start--;
   }
   return asked.slice(start);

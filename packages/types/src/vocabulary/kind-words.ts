@@ -2,7 +2,7 @@ import type { Kind } from "./kinds.ts";
 
 /** Other names for a kind. */
 export const KIND_WORDS: Partial<Record<Kind, readonly string[]>> = {
-  necklace: ["lariat", "torque"],
+  necklace: ["lariat", "torque", "neckless"],
   brooch: ["broach"],
   earrings: ["hoops", "ear rings"],
   cufflinks: ["cuff links"],

@@ -79,7 +79,7 @@ export async function converse(
   let reply: Answer = { text: "", citedIds: [] };
 
   for (const [at, message] of thread.entries()) {
-    const request = await readRequest(stock, listen, message);
+    const request = await readRequest(stock, listen, message, at > 0);
     const { sentence } = request;
     const limit = limitOf(thread.slice(0, at + 1));
     const day = readDay(sentence.text, time) ?? earlier?.day;

@@ -80,7 +80,7 @@ export function answerWhoSells(enquiry: Enquiry, { pieces, wish }: Matches): Ans
           : `, ${own.length > 1 ? "from" : "at"} ${formatMoney(lowest, currency)}`;
       return {
         id: vendor.id,
-        line: `${vendor.name}, ${whereIs(guide, vendor)}, has ${own.length}${price}`,
+        line: `${vendor.name}, ${whereIs(guide, vendor)}, has ${own.length > 1 ? own.length : "one"}${price}`,
       };
     });
   const place = enquiry.venues[0] ? ` at ${enquiry.venues[0].name}` : "";
@@ -88,7 +88,7 @@ export function answerWhoSells(enquiry: Enquiry, { pieces, wish }: Matches): Ans
   if (picks.length === 0) {
     return say(`That's everyone${place} who lists ${what}.`);
   }
-  const lead = dealers.length > picks.length ? ". I'd try these for the widest choice:" : ":";
+  const lead = dealers.length > picks.length ? ". I'd start with these:" : ":";
   return present(
     `${count(dealers.length, `dealer${place} lists`, `dealers${place} list`)} ${what}${lead}`,
     picks

@@ -13,6 +13,7 @@ import { type Enquiry, MAX_PICKS, unseen, venueMeant } from "./enquiry.ts";
 import { allOf, capitalise, count, present, say } from "./wording.ts";
 
 const MAX_RUNS = 4;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const hoursOn = (venue: Venue, date: string): Hours[] =>
   venue.hours.filter((entry) => entry.date === date).sort((a, b) => a.open.localeCompare(b.open));
@@ -21,7 +22,8 @@ export const hoursText = (venue: Venue, date: string): string =>
   allOf(hoursOn(venue, date).map(formatHours));
 
 export const dayText = (date: string, time: ShowTime) =>
-  date === time.date ? "today" : `on ${formatDay(date)}`;
+  ["today", "tomorrow"][Math.round((Date.parse(date) - Date.parse(time.date)) / DAY_MS)] ??
+  `on ${formatDay(date)}`;
 
 /** Today, or the show's first day while it is still to come. */
 export const defaultDay = ({ date, show }: ShowTime) =>
@@ -154,11 +156,17 @@ export function answerAdmission(enquiry: Enquiry): Answer {
   const free = venues.filter(({ admission }) =>
     /^(?:free|none|no charge)(?: admission| entry)?\s*(?:$|[;,.])/i.test(admission)
   );
-  const paid = venues.filter((one) => !free.includes(one));
+  const isAboutChildren = /\b(?:kid|child|children|toddler|teen)\b/.test(enquiry.sentence.text);
+  const childTerms = ({ admission }: Venue) =>
+    Number(isAboutChildren && /under|child|kid/i.test(admission));
+  const paid = venues
+    .filter((one) => !free.includes(one))
+    .sort((a, b) => childTerms(b) - childTerms(a));
   const showsFree =
-    paid.length === 0 || (free.length > 0 && /\bfree\b/.test(enquiry.sentence.text));
+    paid.length === 0 ||
+    (free.length > 0 && !isAboutChildren && /\bfree\b/.test(enquiry.sentence.text));
   return present(
-    `Each venue sets its own admission, and ${free.length} of the ${venues.length} shopping venues are free. The biggest ${showsFree ? "free ones" : "that charge"}:`,
+    `Each venue sets its own admission, and ${free.length} of the ${venues.length} shopping venues are free. ${showsFree ? "The biggest free ones" : "Among those that charge"}:`,
     unseen(enquiry, showsFree ? free : paid, ({ id }) => id)
       .slice(0, MAX_PICKS)
       .map(({ id, name, admission }) => ({ id, line: `${name}: ${admission.replace(/\.$/, "")}` }))

@@ -4,7 +4,7 @@ import { meetsLimit } from "@antique-show/shared/price-limit";
 import { type Facet, isOfSubject, type Wish } from "../reading/wish.ts";
 import type { Piece } from "../stock/stock.ts";
 import type { Enquiry } from "./enquiry.ts";
-import { anyOf } from "./wording.ts";
+import { allOf, anyOf } from "./wording.ts";
 
 export interface Matches {
   pieces: Piece[];
@@ -26,12 +26,21 @@ function byField(facets: Facet[], order: string[]): Facet[][] {
 
 /** "blue farmhouse oak tables" */
 export function describeWish({ subjects, facets }: Wish): string {
-  const adjectives = byField(facets, SAYING_ORDER).map((field) =>
-    anyOf([...new Set(field.map(({ label }) => label))])
+  // With no subject, a word may be the thing itself, and a saddle-leather chair is no saddle.
+  const quoted = facets.filter(
+    ({ field, label }) => subjects.length === 0 && field === `word ${label}`
   );
-  return [...adjectives, anyOf([...new Set(subjects.map(({ many }) => many))]) || "pieces"].join(
-    " "
-  );
+  const mention =
+    quoted.length > 0 ? [`that mention ${allOf(quoted.map(({ label }) => `“${label}”`))}`] : [];
+  const adjectives = byField(
+    facets.filter((facet) => !quoted.includes(facet)),
+    SAYING_ORDER
+  ).map((field) => anyOf([...new Set(field.map(({ label }) => label))]));
+  return [
+    ...adjectives,
+    anyOf([...new Set(subjects.map(({ many }) => many))]) || "pieces",
+    ...mention,
+  ].join(" ");
 }
 
 function having(pieces: Piece[], facets: Facet[]): Piece[] {

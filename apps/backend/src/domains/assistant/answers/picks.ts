@@ -15,6 +15,7 @@ export function choosePicks({ wish }: Enquiry, pieces: Piece[]): Piece[] {
   const liked = [...wish.facets, ...wish.hints];
   const fit = (piece: Piece) =>
     4 * liked.filter(({ has }) => has(piece)).length +
+    3 * Number(wish.subjects.some(({ members }) => members[0] === piece.kind)) +
     2 * Number(piece.item.price !== null) +
     Number(piece.item.photoUrl !== "") +
     // A piece's first style and colour are its main ones.

@@ -40,7 +40,11 @@ function nothingExact(enquiry: Enquiry, { atAnyPrice }: Matches): string {
   const { max = Infinity } = enquiry.limit;
   const start =
     lowest !== undefined && lowest > max ? ` They start at ${money(enquiry, lowest)}.` : "";
-  return `I can't find any ${describeWish(enquiry.wish)}${scopeOf(enquiry)} in the guide.${start}`;
+  const { purpose } = enquiry.wish;
+  const what = purpose
+    ? `${describeWish({ ...enquiry.wish, subjects: [] })} for ${purpose}`
+    : describeWish(enquiry.wish);
+  return `I can't find any ${what}${scopeOf(enquiry)} in the guide.${start}`;
 }
 
 function opening(enquiry: Enquiry, matches: Matches, picks: Piece[]): string {

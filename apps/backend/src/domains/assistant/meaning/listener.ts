@@ -5,7 +5,7 @@ import { singular, splitWords } from "@antique-show/types";
 import { Tokenizer } from "@huggingface/tokenizers";
 
 import { floatsOf, openSession, Tensor } from "../../../common/models/onnx-runtime.ts";
-import { LINES, type Listen } from "./senses.ts";
+import { gistOf, GISTS, LINES, type Listen } from "./senses.ts";
 
 const MAX_TOKENS = 128;
 
@@ -42,19 +42,29 @@ export async function openListener(folder: string): Promise<Listen> {
     return pool(tokens, tokens.length / ids.length);
   }
 
-  const lines: Float32Array[] = [];
-  for (const line of LINES) {
-    lines.push(await embed(line));
+  async function comparerFor(texts: string[]) {
+    const vectors: Float32Array[] = [];
+    for (const text of texts) {
+      vectors.push(await embed(text));
+    }
+    return async (text: string) => {
+      const vector = await embed(text);
+      return vectors.map((other) =>
+        other.reduce((sum, value, at) => sum + value * (vector[at] ?? 0), 0)
+      );
+    };
   }
+
+  const compareToLines = await comparerFor(LINES);
+  const compareToGists = await comparerFor(GISTS);
   // The tokenizer keeps common words whole, which makes it a dictionary of everyday English.
   const isCommon = (word: string) => tokenizer.token_to_id(word) !== undefined;
 
   return async (text) => {
-    const vector = await embed(text);
+    const gist = gistOf(text);
     return {
-      closeness: lines.map((line) =>
-        line.reduce((sum, value, at) => sum + value * (vector[at] ?? 0), 0)
-      ),
+      closeness: await compareToLines(text),
+      gistCloseness: gist ? await compareToGists(gist) : [],
       rareWords: splitWords(text).filter((word) => !isCommon(word) && !isCommon(singular(word))),
     };
   };

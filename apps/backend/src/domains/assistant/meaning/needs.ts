@@ -87,6 +87,7 @@ export const NEEDS = [
     ["chandelier", "pendant light", "ceiling light"],
     "something to hang from the ceiling above the dining table or kitchen island"
   ),
+  need("umbrellas and walking sticks", ["crock", "urn"], "an umbrella stand"),
   need("candlelight", ["candlestick", "lantern"], "something to hold candles"),
   need("a bare floor", ["rug"], "something soft underfoot to cover cold floorboards"),
   need(
@@ -244,19 +245,19 @@ export const NEEDS = [
 export const GIFTS: [words: RegExp, gift: Need][] = [
   [
     /\b(?:housewarming|wedding|newlywed|couple|host|hostess|new home|new house|parent|in law)\b/,
-    { purpose: "a gift for the home", kinds: ["vase", "candlestick", "decanter", "platter"] },
+    { purpose: "a home gift", kinds: ["vase", "candlestick", "decanter", "platter"] },
   ],
   [
     /\b(?:dad|father|husband|boyfriend|brother|son|grandpa|grandfather|grandad|uncle|nephew|man|men|guy|him)\b/,
-    { purpose: "a gift for him", kinds: ["cufflinks", "watch", "decanter", "tie clip", "tie"] },
+    { purpose: "his gift", kinds: ["cufflinks", "watch", "decanter", "tie clip", "tie"] },
   ],
   [
     /\b(?:mom|mum|mother|wife|girlfriend|sister|daughter|grandma|grandmother|granny|aunt|niece|woman|women|lady|girl|her|anniversary)\b/,
-    { purpose: "a gift for her", kinds: ["necklace", "scarf", "brooch", "earrings"] },
+    { purpose: "her gift", kinds: ["necklace", "scarf", "brooch", "earrings"] },
   ],
 ];
 
 export const ANY_GIFT: Need = {
-  purpose: "a gift that needs no size",
+  purpose: "a gift",
   kinds: ["brooch", "vase", "scarf", "candlestick", "print"],
 };

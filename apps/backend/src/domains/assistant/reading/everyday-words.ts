@@ -23,5 +23,5 @@ export const EVERYDAY_WORDS = wordSet(`
   piece item pair set couple collection selection available listed left right now today tomorrow tonight weekend day week year time first second third last early late
   vendor dealer seller booth stall store venue place spot field tent market fair catalogue guide
   gift present birthday christmas home house apartment room wife husband mom mum mother dad father sister brother daughter son friend grandma grandpa partner girlfriend boyfriend men mens women womens lady ladies myself
-  feet foot ft inch cm people seats before century circa dating
+  feet foot ft inch cm people seats before pre century circa dating
 `);

@@ -18,7 +18,7 @@ const MOODS: [words: string, styles: Style[]][] = [
   ["ornate", ["victorian", "french"]],
   ["modern contemporary sleek", ["minimalist", "mid-century"]],
   ["simple plain understated", ["minimalist"]],
-  ["funky groovy quirky 1970s 70s seventies 1980s 80s eighties", ["retro"]],
+  ["funky groovy quirky 1970s 1980s", ["retro"]],
   ["beachy", ["coastal"]],
   ["ranch texan", ["western"]],
   ["weathered distressed", ["rustic", "farmhouse"]],
@@ -26,9 +26,8 @@ const MOODS: [words: string, styles: Style[]][] = [
   ["girly dainty", ["romantic"]],
   ["oriental", ["asian"]],
   ["parisian", ["french"]],
-  ["1920s 20s twenties 1930s 30s thirties", ["art-deco"]],
-  ["1950s 50s fifties 1960s 60s sixties", ["mid-century"]],
-  ["1800s 19th", ["victorian"]],
+  ["1920s 1930s", ["art-deco"]],
+  ["1950s 1960s", ["mid-century"]],
 ];
 
 /** Moods and decades, with the styles that come closest. */

@@ -59,6 +59,14 @@ const IDIOMS: [Theme, RegExp][] = [
     "dining",
     /\b(?:book|reserve) a table\b|\b(?:cup|mug|glass|bottle) of\b(?! the)|\bbeer garden\b/,
   ],
+  [
+    "unrelated",
+    /^(?:(?:can|could|will) you |please )*(?:write|draw|sing|compose|translate|calculate|ignore|pretend)\b/,
+  ],
+  [
+    "thanks",
+    /^(?:(?:ok|okay|great|perfect|awesome|cool|many|thank|thx|ty|cheer|you|so|very|much|a|lot|bye|goodbye|that|helpful|,) ?)+$/,
+  ],
   ["overview", /\bmap of the (?:show|ground|venue|fair)/],
 ];
 
@@ -66,6 +74,8 @@ const SHOPS =
   /\b(?:want|need|looking|look for|find|buy|sell|selling|sale|show me|any|got|have|ha|cost|price|how much|cheap\w*|recommend|after|where)\b/;
 const ASKS_FOR_USE =
   /\b(?:something|somewhere|anything|place|way|thing|piece|idea|what)\b.*\b(?:to|for|that|on|in)\b|\b(?:decorat|furnish|redo|brighten)|\b(?:my|our)\b/;
+const ASKS_FOR_A_THING = /\b(?:something|anything|thing|piece|idea|my|our|store|keep|put|serve)\b/;
+const NARROWS = /^(?:\w+ ){0,3}(?:with|in)\b/;
 const ASKS_HOW =
   /^(?:how (?:do|can|to|should) (?!(?:i |we )?(?:get|find|buy))|what (?:is|are) (?:my|the (?:history|difference))|what doe .* mean|why|who (?:invented|made|wa))|\bmy\b.*\bworth\b/;
 const GIFT =
@@ -76,6 +86,11 @@ const match = (rules: [Theme, RegExp][], text: string) =>
 
 function forNeed(wish: Wish, { purpose, kinds }: Need): Wish {
   return { ...wish, purpose, subjects: kinds.map((kind) => subjectOf(kind, kindsFor(kind))) };
+}
+
+function withWords(stock: Stock, request: Request, runs: string[][]): Request {
+  const facets = [...request.wish.facets, ...runs.map((run) => wordFacet(stock, run))];
+  return { ...request, wish: { ...request.wish, facets } };
 }
 
 /** A gift follows the person's interests, then what she is said to like, and else the occasion. */
@@ -90,7 +105,12 @@ async function chooseGift(request: Request, listen: Listen): Promise<Wish> {
 }
 
 /** Decides what a message is about: by its words where they are plain, and else by its meaning. */
-export async function readRequest(stock: Stock, listen: Listen, message: string): Promise<Request> {
+export async function readRequest(
+  stock: Stock,
+  listen: Listen,
+  message: string,
+  isFollowUp: boolean
+): Promise<Request> {
   const sentence = await readSentence(stock, listen, message);
   const { text, impression } = sentence;
   const { wish, strangers } = readWish(stock, sentence);
@@ -125,8 +145,11 @@ export async function readRequest(stock: Stock, listen: Listen, message: string)
       : request;
   }
 
+  if (isFollowUp && NARROWS.test(text) && strangers.length > 0 && !match(KEYWORDS, text)) {
+    return withWords(stock, request, strangers);
+  }
   const isForSomeone =
-    /\b(?:for|get|buy) (?:my|a|an|our)\b/.test(text) &&
+    /\b(?:for|get|buy) (?:my|a|an|our|her|him|mom|mum|dad)\b/.test(text) &&
     GIFTS.slice(1).some(([who]) => who.test(text));
   if (GIFT.test(text) || (isForSomeone && need.score < SURE && !match(KEYWORDS, text))) {
     return { ...request, wish: await chooseGift(request, listen) };
@@ -134,7 +157,7 @@ export async function readRequest(stock: Stock, listen: Listen, message: string)
   const isNeed =
     need.score > topic.score && need.score >= (ASKS_FOR_USE.test(text) ? LIKELY : SURE);
   const keyword = match(KEYWORDS, text);
-  if (keyword && !(isNeed && need.score >= SURE && sentence.named.length === 0)) {
+  if (keyword && !(isNeed && need.score >= SURE && ASKS_FOR_A_THING.test(text))) {
     return about(keyword);
   }
   const listed = strangers.filter((run) => itemsWith(stock, run.map(singular)).size > 0);
@@ -144,8 +167,7 @@ export async function readRequest(stock: Stock, listen: Listen, message: string)
     !(isNeed && ASKS_FOR_USE.test(text)) &&
     topic.score < SURE
   ) {
-    const facets = [...wish.facets, ...listed.map((run) => wordFacet(stock, run))];
-    return { ...request, wish: { ...wish, facets } };
+    return withWords(stock, request, listed);
   }
   if (
     isNeed &&

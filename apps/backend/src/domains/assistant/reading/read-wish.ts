@@ -1,6 +1,7 @@
 import { findPhrases, kindsFor, singular, type Term } from "@antique-show/types";
 
 import type { Stock } from "../stock/stock.ts";
+import { isDecadeWord, readAges } from "./ages.ts";
 import { EVERYDAY_WORDS, wordSet } from "./everyday-words.ts";
 import { styleFacet, termFacet, wordFacet } from "./facets.ts";
 import { LOOSE_NOUNS, LOOSE_STYLES } from "./loose-words.ts";
@@ -47,6 +48,9 @@ function nounOf({ kind, category }: Term): Subject | undefined {
 
 function readPart(stock: Stock, typed: string[], term: Term | undefined): Part | undefined {
   const [first = ""] = typed;
+  if (isDecadeWord(first)) {
+    return undefined;
+  }
   const word = singular(first);
   const loose = typed.length === 1 ? (LOOSE_NOUNS.get(first) ?? LOOSE_NOUNS.get(word)) : undefined;
   const subject = loose ?? (term && nounOf(term));
@@ -98,7 +102,7 @@ function readGroups(stock: Stock, { typed, words }: Sentence): Group[] {
 
 /** Sorts a sentence's words into what is wanted, what is not, and what merely sets the scene. */
 export function readWish(stock: Stock, sentence: Sentence): WishReading {
-  const wish: Wish = { subjects: [], facets: [], unwanted: [], hints: [] };
+  const wish: Wish = { subjects: [], facets: readAges(sentence.typed), unwanted: [], hints: [] };
   const strangers: string[][] = [];
   let isAfterWanted = false;
 
