@@ -44,8 +44,10 @@ function themeOf(
   earlier: Enquiry | undefined,
   facts: Pick<Enquiry, "limit" | "day">
 ): Theme {
+  const hasLimit = (facts.limit.max ?? facts.limit.min) !== undefined;
   const isBare =
     theme === "unclear" ||
+    (hasLimit && theme === "greeting") ||
     (theme === "shopping" &&
       wish.subjects.length + wish.facets.length + wish.unwanted.length === 0);
   if (earlier && (isBare || ["greeting", "overview"].includes(theme))) {
@@ -57,8 +59,7 @@ function themeOf(
   if (facts.day && !ASKS_FOR_ANYTHING.test(sentence.text)) {
     return "hours";
   }
-  const wantsPieces =
-    (facts.limit.max ?? facts.limit.min) !== undefined || ASKS_FOR_ANYTHING.test(sentence.text);
+  const wantsPieces = hasLimit || ASKS_FOR_ANYTHING.test(sentence.text);
   return wantsPieces ? "shopping" : sentence.named.length > 0 ? "unclear" : theme;
 }
 

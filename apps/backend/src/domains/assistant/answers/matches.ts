@@ -15,9 +15,8 @@ export interface Matches {
   atAnyPrice: Piece[];
 }
 
-/** The order in which adjectives are said. The last to be given up are the material and the style. */
-const SAYING_ORDER = ["colour", "style", "word", "material"];
-const GIVING_UP_ORDER = ["word", "colour", "material", "style"];
+const SAYING_ORDER = ["colour", "style", "material", "word"];
+const GIVING_UP_ORDER = ["word", "age", "colour", "material", "style"];
 
 function byField(facets: Facet[], order: string[]): Facet[][] {
   const place = ([facet]: Facet[]) => order.findIndex((field) => facet?.field.startsWith(field));
@@ -32,15 +31,19 @@ export function describeWish({ subjects, facets }: Wish): string {
   );
   const mention =
     quoted.length > 0 ? [`that mention ${allOf(quoted.map(({ label }) => `“${label}”`))}`] : [];
+  const ages = facets.filter(({ field }) => field === "age");
   const adjectives = byField(
-    facets.filter((facet) => !quoted.includes(facet)),
+    facets.filter((facet) => !quoted.includes(facet) && !ages.includes(facet)),
     SAYING_ORDER
   ).map((field) => anyOf([...new Set(field.map(({ label }) => label))]));
   return [
     ...adjectives,
     anyOf([...new Set(subjects.map(({ many }) => many))]) || "pieces",
+    anyOf(ages.map(({ label }) => label)),
     ...mention,
-  ].join(" ");
+  ]
+    .filter(Boolean)
+    .join(" ");
 }
 
 function having(pieces: Piece[], facets: Facet[]): Piece[] {

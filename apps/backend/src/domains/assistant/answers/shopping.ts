@@ -10,7 +10,7 @@ import { choosePicks, describePicks } from "./picks.ts";
 import { allOf, count, limitText, present, say } from "./wording.ts";
 
 const WHAT_PRICE =
-  /\b(?:how much|cost|price(?! range is)|pricing|go for|going for|going rate|expect to (?:pay|spend))\b(?<!(?:good|low|best|any|that|same) price)/;
+  /\b(?:how (?:much|expensive|pricey)|worth|cost|price(?! range is)|pricing|go for|going for|going rate|expect to (?:pay|spend))\b(?<!(?:good|low|best|any|that|same) price)/;
 const WHO_SELLS =
   /(?:^|, |\b(?:and|so|know|me) )whos?\b|\b(?:dealer|vendor|seller|booth|stall|specialist|speciali[sz]e)\b|\b(?:which|what|any) (?:shop|store)\b/;
 const WHICH_VENUE =
@@ -145,7 +145,7 @@ function answerWithPicks(enquiry: Enquiry, matches: Matches): Answer {
   const picks = choosePicks(enquiry, left);
   const lead =
     left.length < matches.pieces.length
-      ? `Here's more from the ${describeWish(matches.wish)}${scopeOf(enquiry)}:`
+      ? `Here are more ${describeWish(matches.wish)}${scopeOf(enquiry)}:`
       : opening(enquiry, matches, picks);
   const { text, citedIds } = present(lead, describePicks(enquiry, picks, matches.pieces));
   const note = SIZE.test(enquiry.sentence.text)

@@ -94,7 +94,8 @@ export const NEEDS = [
     "a bare wall",
     ["painting", "print", "mirror", "tapestry", "sign"],
     "something to hang on an empty wall",
-    "something to hang above the sofa or fireplace"
+    "something to hang above the sofa or fireplace",
+    "what to hang over the bed"
   ),
   need(
     "seeing yourself in",
@@ -243,6 +244,7 @@ export const NEEDS = [
 
 /** The first whose words are in the question suits the occasion. */
 export const GIFTS: [words: RegExp, gift: Need][] = [
+  [/\bsouvenir\b/, { purpose: "a souvenir that packs small", kinds: ["brooch", "scarf", "ring"] }],
   [
     /\b(?:housewarming|wedding|newlywed|couple|host|hostess|new home|new house|parent|in law)\b/,
     { purpose: "a home gift", kinds: ["vase", "candlestick", "decanter", "platter"] },
@@ -256,6 +258,9 @@ export const GIFTS: [words: RegExp, gift: Need][] = [
     { purpose: "her gift", kinds: ["necklace", "scarf", "brooch", "earrings"] },
   ],
 ];
+
+/** Those that are chosen for a person, whether or not the word "gift" is said. */
+export const PERSONAL_GIFTS = GIFTS.slice(2);
 
 export const ANY_GIFT: Need = {
   purpose: "a gift",

@@ -7,13 +7,13 @@ const DECADES = "twenties thirties forties fifties sixties seventies eighties ni
 const YEAR = /\b1[5-9]\d\d(?!\d)/;
 
 /** Age has no field in the catalogue, so only a year in a title can show it. */
-function between(label: string, from: number, to: number): Facet {
+function between(age: string, from: number, to: number): Facet {
   const has = ({ item }: Piece) => {
     const year = Number(YEAR.exec(item.title)?.[0]);
     return year >= from && year < to;
   };
-  const [style] = LOOSE_STYLES.get(label) ?? [];
-  return { field: "word age", label, has, wider: style && styleFacet(style) };
+  const [style] = LOOSE_STYLES.get(`${from}s`) ?? [];
+  return { field: "age", label: `from ${age}`, has, wider: style && styleFacet(style) };
 }
 
 export const isDecadeWord = (word: string) => DECADES.includes(word) || /^\d+s$/.test(word);
@@ -26,10 +26,10 @@ export function readAges(typed: string[]): Facet[] {
     /\b(1[6-9])(?:th century)\b/.exec(text)?.[1] ?? Number(/\b(1[5-8])00s\b/.exec(text)?.[1]) + 1
   );
   if (before) {
-    return [between(`pre-${before}`, 0, before)];
+    return [between(`before ${before}`, 0, before)];
   }
   if (century) {
-    return [between(`${century}th-century`, (century - 1) * 100, century * 100)];
+    return [between(`the ${century}th century`, (century - 1) * 100, century * 100)];
   }
   // "My mother is in her 70s" dates no piece.
   return typed
@@ -37,6 +37,6 @@ export function readAges(typed: string[]): Facet[] {
     .map((word) => {
       const number = parseInt(word) || (DECADES.indexOf(word) + 2) * 10;
       const year = number < 100 ? 1900 + number : number;
-      return between(`${year}s`, year, year + 10);
+      return between(`the ${year}s`, year, year + 10);
     });
 }

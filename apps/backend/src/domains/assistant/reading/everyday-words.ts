@@ -16,6 +16,7 @@ export const EVERYDAY_WORDS = wordSet(`
   recommend recommendation suggest suggestion idea option choice tell know give help list try trying hoping hope wondering think thinking interested prefer love loves adore collect collects collector fan fancy
   go going goes come comes make made take bring use work works suit match matching fit spend pay afford cost costs run runs expect worth charge
   please pls plz thanks thank thx hi hello hey ok okay yes yeah well hmm um oh maybe perhaps possibly ideally preferably actually instead again though lol guys yall
+  gorgeous stunning amazing awesome fabulous wonderful charming stylish chic neat fine rare sturdy comfy comfortable functional working practical reasonable reasonably matching single whole normal regular basic
   good great best better nice lovely beautiful cute cool fun interesting unique unusual special favourite favorite perfect decent proper real genuine authentic original quality statement
   old older antique vintage new used period era style styled type kind sort colour color coloured colored tone toned shade vibe theme themed inspired ish solid
   big bigger large larger huge small smaller little tiny tall short long wide narrow heavy size sized light dark pale bright deep

@@ -1,6 +1,6 @@
 import { kindsFor, singular } from "@antique-show/types";
 
-import { ANY_GIFT, GIFTS, type Need } from "../meaning/needs.ts";
+import { ANY_GIFT, GIFTS, type Need, PERSONAL_GIFTS } from "../meaning/needs.ts";
 import { type Listen, nearestNeed, nearestTopic } from "../meaning/senses.ts";
 import type { Topic } from "../meaning/topics.ts";
 import { itemsWith, type Stock } from "../stock/stock.ts";
@@ -150,7 +150,7 @@ export async function readRequest(
   }
   const isForSomeone =
     /\b(?:for|get|buy) (?:my|a|an|our|her|him|mom|mum|dad)\b/.test(text) &&
-    GIFTS.slice(1).some(([who]) => who.test(text));
+    PERSONAL_GIFTS.some(([who]) => who.test(text));
   if (GIFT.test(text) || (isForSomeone && need.score < SURE && !match(KEYWORDS, text))) {
     return { ...request, wish: await chooseGift(request, listen) };
   }
@@ -178,7 +178,8 @@ export async function readRequest(
   if (strangers.length === 0 && wish.facets.length + wish.unwanted.length > 0) {
     return request;
   }
-  const asksToBuy = /\b(?:sell|selling|sale|buy|looking for|do you have|got any)\b/.test(text);
+  const asksToBuy =
+    /\b(?:sell|selling|sale|buy|looking for|do you have|got any|antique|vintage)\b/.test(text);
   if (
     topic.score >=
     (asksToBuy || strangers.length === 0 || sentence.named.length > 0 ? SURE : LIKELY)

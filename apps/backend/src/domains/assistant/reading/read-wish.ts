@@ -32,6 +32,8 @@ const OWNED =
   /\b(?:my|our|his|her|their|(?:i|we|ive|weve)(?: just| already)? (?:have|got|bought|own)|wearing)(?: (?:a|an|this|new|old|big|little|small|antique|vintage|favou?rite))*$/;
 const RELATED =
   /\b(?:for|with|over|above|beside|behind|under|on|of|to|match|matching)\b(?!.*(?:,|\b(?:or|and|want|need|looking)\b))/;
+const SHOPPED_FOR =
+  /\b(?:(?:pay|go|look|looking|shop|shopping|spend|budget|place|price) (?:for|on)|buy|find|get|sells?|selling|like|maybe|perhaps|such as)(?: (?:a|an|some|any|good|nice|old|antique|vintage|cheap))*$/;
 const UNWANTED =
   /\b(?:no|not|without|except|anything but|other than|nothing|dont (?:want|like)|doesnt (?:want|like|wear)|hate)(?: (?:a|an|any|in|too|the|made|of))*$/;
 const SOME_THING =
@@ -100,6 +102,14 @@ function readGroups(stock: Stock, { typed, words }: Sentence): Group[] {
   return groups;
 }
 
+/** In "milk glass" and "carnival glass", the material stands for the thing. */
+function asGlassware(parts: Part[]): Part | undefined {
+  const last = parts.at(-1);
+  return last?.typed[0] === "glass" && parts.at(-2)?.facets.length === 0
+    ? { ...last, subject: subjectOf("glassware") }
+    : undefined;
+}
+
 /** Sorts a sentence's words into what is wanted, what is not, and what merely sets the scene. */
 export function readWish(stock: Stock, sentence: Sentence): WishReading {
   const wish: Wish = { subjects: [], facets: readAges(sentence.typed), unwanted: [], hints: [] };
@@ -107,20 +117,24 @@ export function readWish(stock: Stock, sentence: Sentence): WishReading {
   let isAfterWanted = false;
 
   for (const { parts, lead } of readGroups(stock, sentence)) {
-    const head = parts.findLast(({ subject }) => subject);
+    const head = parts.findLast(({ subject }) => subject) ?? asGlassware(parts);
     const facets = parts.flatMap((part) => part.facets);
     const others = parts.filter((part) => part !== head && part.facets.length === 0);
     const asWords = (some: Part[]) => some.map(({ typed }) => wordFacet(stock, typed));
     const isSetting = others.some(({ typed }) => SETTINGS.has(singular(typed.join(" "))));
-    const isScene: boolean =
-      OWNED.test(lead) || (isAfterWanted && RELATED.test(lead)) || SOME_THING.test(lead);
+    const isRelated: boolean = (isAfterWanted && RELATED.test(lead)) || SOME_THING.test(lead);
+    const isScene: boolean = OWNED.test(lead) || (isRelated && !SHOPPED_FOR.test(lead));
 
     if (UNWANTED.test(lead)) {
       wish.unwanted.push(...(head ? asWords([head]) : [...facets, ...asWords(others)]));
     } else if (head?.subject && !isScene) {
       wish.subjects.push(head.subject);
-      const modifiers = others.filter((part) => parts.indexOf(part) < parts.indexOf(head));
-      wish.facets.push(...facets, ...asWords(modifiers.filter(({ subject }) => !subject)));
+      const headAt = parts.findIndex(({ typed }) => typed === head.typed);
+      const modifiers = others.filter((part) => parts.indexOf(part) < headAt);
+      wish.facets.push(
+        ...facets.filter((facet) => !head.facets.includes(facet)),
+        ...asWords(modifiers.filter(({ subject }) => !subject))
+      );
       wish.hints.push(
         ...asWords([head, ...others, ...parts.filter((part) => part.facets.length > 0)])
       );

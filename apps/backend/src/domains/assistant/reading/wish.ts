@@ -11,7 +11,7 @@ export interface Subject {
 
 /** Something that is wanted of it. Of several facets in one field, any will do. */
 export interface Facet {
-  field: "style" | "colour" | "material" | `word ${string}`;
+  field: "style" | "colour" | "material" | "age" | `word ${string}`;
   label: string;
   has: (piece: Piece) => boolean;
   /** The next best thing: wood for oak. */
@@ -73,6 +73,7 @@ export function mergeWishes(earlier: Wish, later: Wish): Wish {
       ),
       ...later.unwanted,
     ],
-    hints: [...earlier.hints, ...later.hints],
+    hints:
+      hasNewSubject || later.facets.length > 0 ? later.hints : [...earlier.hints, ...later.hints],
   };
 }

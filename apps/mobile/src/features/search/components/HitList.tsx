@@ -1,12 +1,12 @@
 import type { SearchHit } from "@antique-show/shared/search";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 import { contentStyles, ListGap } from "@/design-system";
 import { ListingRow } from "@/shared/rows/ListingRow";
 
-/** The list measures every row that it is given, so it gets more only as the visitor scrolls. */
+/** The list lays out every row that it is given, so it gets more only as the visitor scrolls. */
 const ROWS_PER_PAGE = 40;
 
 const idOf = ({ item, vendor }: SearchHit) => (item ?? vendor).id;
@@ -19,14 +19,17 @@ export function HitList({ hits }: HitListProps) {
   const list = useRef<FlashListRef<SearchHit>>(null);
   const [grown, setGrown] = useState({ hits, rows: ROWS_PER_PAGE });
   const rows = grown.hits === hits ? grown.rows : ROWS_PER_PAGE;
+  const shown = useMemo(() => hits.slice(0, rows), [hits, rows]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [hits]);
   return (
     <FlashList
       ref={list}
-      data={hits.slice(0, rows)}
+      data={shown}
       keyExtractor={idOf}
       renderItem={({ item: hit }) => <ListingRow id={idOf(hit)} testID={`result-${idOf(hit)}`} />}
-      onEndReached={() => setGrown({ hits, rows: rows + ROWS_PER_PAGE })}
+      onEndReached={
+        rows < hits.length ? () => setGrown({ hits, rows: rows + ROWS_PER_PAGE }) : undefined
+      }
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={ListGap}
