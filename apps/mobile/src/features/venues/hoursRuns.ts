@@ -10,7 +10,10 @@ export interface HoursRun {
 }
 
 /** Every day of the show, with like days folded into one line. */
-export function hoursRuns(hours: readonly Hours[], { startDate, endDate }: Show): HoursRun[] {
+export function hoursRuns(
+  hours: readonly Hours[],
+  { startDate, endDate }: Pick<Show, "startDate" | "endDate">
+): HoursRun[] {
   const byOpening = [...hours].sort((a, b) => Number(a.open > b.open) - Number(a.open < b.open));
   const runs: HoursRun[] = [];
   for (let day = dayjs(startDate); !day.isAfter(endDate, "day"); day = day.add(1, "day")) {

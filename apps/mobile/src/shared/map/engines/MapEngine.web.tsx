@@ -28,12 +28,12 @@ setTimeout(loadLibrary, PRELOAD_AFTER_MS);
 
 /** The plan shows until MapLibre has loaded, and in a browser that has no WebGL. */
 export function MapEngine(props: EngineProps) {
-  const LibreMap = useLibrary((library) => library.LibreMap);
+  const library = useLibrary();
   useEffect(loadLibrary, []);
   const plan = <PlanMap {...props} />;
-  return LibreMap ? (
+  return library.LibreMap ? (
     <ErrorBoundary fallback={plan}>
-      <LibreMap {...props} />
+      <library.LibreMap {...props} />
     </ErrorBoundary>
   ) : (
     plan

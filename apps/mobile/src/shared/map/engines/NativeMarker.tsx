@@ -8,6 +8,7 @@ import { MarkerFace } from "../MarkerFace";
 
 /** Android paints a marker into a bitmap: blank if never tracked, and slow if always. */
 const TRACK_FOR_MS = 500;
+const isAndroid = Platform.OS === "android";
 
 export function toLatLng({ lat, lon }: Point): LatLng {
   return { latitude: lat, longitude: lon };
@@ -16,13 +17,12 @@ export function toLatLng({ lat, lon }: Point): LatLng {
 /** Painted once: give it a new key for a new look. */
 export const NativeMarker = memo(function NativeMarker({ marker, onPress }: MarkerProps) {
   const native = useRef<MapMarker>(null);
-  const [isFresh, setIsFresh] = useState(true);
+  const [isFresh, setIsFresh] = useState(isAndroid);
   useEffect(() => {
     const timer = setTimeout(() => setIsFresh(false), TRACK_FOR_MS);
     return () => clearTimeout(timer);
   }, []);
   const { width, height, x, y } = boxOf(marker.look);
-  const isAndroid = Platform.OS === "android";
   return (
     <Marker
       ref={native}
@@ -37,7 +37,7 @@ export const NativeMarker = memo(function NativeMarker({ marker, onPress }: Mark
       centerOffset={{ x: width / 2 - x, y: height / 2 - y }}
       // React Native would reorder the map's children by it, which Android's map cannot follow.
       zIndex={isAndroid ? undefined : LAYERS[marker.look.shape]}
-      tracksViewChanges={isAndroid && isFresh}
+      tracksViewChanges={isFresh}
       onPress={() => {
         native.current?.hideCallout();
         onPress?.(marker.id);

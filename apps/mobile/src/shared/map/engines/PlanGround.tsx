@@ -40,8 +40,7 @@ export function PlanGround({ viewport, route }: PlanGroundProps) {
       <Defs>
         <Pattern
           id={dotsId}
-          x={origin.x % DOT_PITCH}
-          y={origin.y % DOT_PITCH}
+          patternTransform={`translate(${origin.x % DOT_PITCH} ${origin.y % DOT_PITCH})`}
           width={DOT_PITCH}
           height={DOT_PITCH}
           patternUnits="userSpaceOnUse"

@@ -1,0 +1,51 @@
+import { MAX_ZOOM, MIN_ZOOM } from "@antique-show/shared/clusters";
+import { View } from "react-native";
+
+import { IconButton, radius, shadow, space, themedStyles } from "@/design-system";
+import type { MapCamera } from "@/shared/map/useMapCamera";
+
+import { strings } from "../strings";
+
+interface MapControlsProps {
+  camera: MapCamera;
+  onLocate: () => void;
+}
+
+export function MapControls({ camera, onLocate }: MapControlsProps) {
+  const styles = useStyles();
+  const { centre, zoom } = camera.viewport;
+  const zoomBy = (step: number) => camera.show({ points: [centre], closestZoom: zoom + step });
+  return (
+    <View style={styles.controls}>
+      <View style={styles.group}>
+        <IconButton
+          icon="plus"
+          label={strings.zoomIn}
+          disabled={zoom >= MAX_ZOOM}
+          onPress={() => zoomBy(1)}
+        />
+        <IconButton
+          icon="minus"
+          label={strings.zoomOut}
+          disabled={zoom <= MIN_ZOOM}
+          onPress={() => zoomBy(-1)}
+        />
+      </View>
+      <View style={styles.group}>
+        <IconButton icon="crosshairs-gps" label={strings.locate} onPress={onLocate} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  // High enough to leave the provider's legal link in view.
+  controls: { position: "absolute", right: space.md, bottom: space.huge, gap: space.sm },
+  group: {
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.surface,
+    boxShadow: shadow.raised,
+  },
+}));
