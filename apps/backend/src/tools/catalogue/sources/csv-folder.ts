@@ -3,7 +3,8 @@ import { join, parse as parsePath } from "node:path";
 
 import { CsvError, parse } from "csv-parse/sync";
 
-import { type Findings, InputError } from "../findings.ts";
+import { counted, type Findings, InputError } from "../findings.ts";
+import { MAX_LINE_LENGTH } from "../limits.ts";
 import { findHeader, hasContent, type Line, readGrid, refuseLongSheet } from "../sheets/grid.ts";
 import type { SheetName } from "../sheets/layout.ts";
 import type { Row } from "../sheets/row.ts";
@@ -21,6 +22,20 @@ const UNCLOSED = ['"\n'];
 const decode = (bytes: Buffer) =>
   new TextDecoder(bytes[0] === 0xff ? "utf-16le" : "utf-8").decode(bytes);
 
+/** Refuses what is too large before the slow parse, and drops the empty rows at the end. */
+function withinLimits(text: string): string {
+  const lines = text.split(/\r\n?|\n/, SPREADSHEET_ROWS + 2);
+  const filled = lines.slice(0, lines.findLastIndex((line) => /[^\s,;]/.test(line)) + 1);
+  refuseLongSheet(lines.length > SPREADSHEET_ROWS + 1 ? lines.length : filled.length);
+  const longLine = filled.findIndex((line) => line.length > MAX_LINE_LENGTH);
+  if (longLine >= 0) {
+    throw new InputError(
+      `Line ${longLine + 1} is over the limit of ${counted(MAX_LINE_LENGTH, "character")}.`
+    );
+  }
+  return filled.join("\n");
+}
+
 function parseLines(text: string, delimiter: string): Line[] {
   const lines: Line[] = [];
   let number = 0;
@@ -28,7 +43,7 @@ function parseLines(text: string, delimiter: string): Line[] {
     parse(text, {
       delimiter,
       ltrim: true,
-      record_delimiter: ["\r\n", "\n", "\r"],
+      record_delimiter: "\n",
       relax_column_count: true,
       relax_quotes: true,
       on_record: (cells: string[]) => {
@@ -39,7 +54,6 @@ function parseLines(text: string, delimiter: string): Line[] {
         if (hasContent(cells)) {
           lines.push({ number, cells });
         }
-        refuseLongSheet(number > SPREADSHEET_ROWS ? number : lines.length);
         return null;
       },
     });
@@ -74,7 +88,7 @@ function readCsv(sheet: SheetName, label: string, text: string, findings: Findin
 
   const swallowsRows = (cell: unknown) =>
     typeof cell === "string" &&
-    /[\r\n]/.test(cell) &&
+    cell.includes("\n") &&
     (cell.startsWith('"') || (sheet !== "show" && cell.split(delimiter).length >= width));
   const faultOf = ({ cells }: Line) => {
     if (cells.some(swallowsRows)) {
@@ -112,8 +126,10 @@ export async function readCsvFolder(folder: string, findings: Findings): Promise
   }
   const sheets = await gatherSheets(
     files,
-    async (sheet, { label }) =>
-      readCsv(sheet, label, decode(await readLimited(join(folder, label))), findings),
+    async (sheet, { label }) => {
+      const text = decode(await readLimited(join(folder, label)));
+      return readCsv(sheet, label, withinLimits(text), findings);
+    },
     findings
   );
   return { sheets };

@@ -146,6 +146,7 @@ describe("a folder of CSV files", () => {
     ["a doubled column", "id,vendorId,title,price,Price\ni1,v1,Ring,5,6", "Two columns"],
     ["no header", "i1,v1,Ring,5", "No header was found"],
     ["an empty file", "", "This is empty"],
+    ["an endless line", header + "x".repeat(60_000), "Line 2 is over the limit"],
     ["too many rows", header + "i,v1,Ring,5\n".repeat(MAX_ROWS + 1), "250,000 rows"],
   ])("names %s", async (_, items, cause) => {
     const { errors } = await (await aShowFolder({ "items.csv": items })).check();
