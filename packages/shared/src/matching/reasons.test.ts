@@ -38,10 +38,10 @@ describe("a reason", () => {
 });
 
 it.each([
-  [0.15, 15, "Possible match"],
+  [0.15, 15, "Loose match"],
   [0.285, 29, "Good match"],
   [0.396, 40, "Strong match"],
-  [0.616666667, 62, "Excellent match"],
+  [0.616666667, 62, "Superb match"],
 ])("shows %f as %i%%, %s", (score, percent, word) => {
   expect([percentOf(score), strengthOf(score)]).toEqual([percent, word]);
 });

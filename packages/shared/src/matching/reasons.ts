@@ -13,7 +13,7 @@ const OCCASION_PHRASES: Record<Occasion, string> = {
 };
 
 const STRENGTHS = [
-  { from: 0.6, word: "Excellent match" },
+  { from: 0.6, word: "Superb match" },
   { from: 0.4, word: "Strong match" },
   { from: 0.25, word: "Good match" },
 ];
@@ -21,7 +21,7 @@ const STRENGTHS = [
 /** A piece has one category and few tags, so even a fine match scores only 40 to 60 %. */
 export function strengthOf(score: number): string {
   const shown = percentOf(score) / 100;
-  return STRENGTHS.find(({ from }) => shown >= from)?.word ?? "Possible match";
+  return STRENGTHS.find(({ from }) => shown >= from)?.word ?? "Loose match";
 }
 
 export function percentOf(score: number): number {

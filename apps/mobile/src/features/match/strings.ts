@@ -95,16 +95,21 @@ export const strings = {
   newPhoto: "New photo",
   tags: {
     fields: FIELDS,
-    hint: "Tap a tag to correct it",
+    hint: "What we saw. Tap a tag to correct it.",
     add: "Add a tag",
-    change: (tag: string) => `Change ${listOf([tag])}`,
+    change: {
+      style: "Change the style",
+      colours: "Change the colour",
+      materials: "Change the material",
+      categories: "Change the category",
+    },
     remove: (tag: string) => `Remove ${listOf([tag])}`,
   },
-  /** "Western in black and blue" */
+  /** "Western in black", or for one piece "Farmhouse tables". */
   lookName({ seen, mode }: Look) {
-    const kind = [listOf(seen.style.slice(0, 1)), mode === "visual" && seen.categories[0]];
-    const parts = [kind.filter(Boolean).join(" "), listOf(seen.colours.slice(0, 2))];
-    return capitalised(parts.filter(Boolean).join(" in ") || "no tags yet");
+    const first = (tags: string[]) => listOf(tags.slice(0, 1));
+    const [rest, joint] = mode === "visual" ? [seen.categories, " "] : [seen.colours, " in "];
+    return capitalised([first(seen.style), first(rest)].filter(Boolean).join(joint) || "no tags");
   },
   lookingFor: "Looking for",
   /** "western and bohemian jewellery and scarves in black and silver" */

@@ -79,9 +79,7 @@ export function EnsembleCard({ suggested, surroundings }: EnsembleCardProps) {
         <View style={[styles.where, !isCramped && styles.column]}>
           <Text variant="caption">{words.at(venues.map(({ name }) => name))}</Text>
           {onlyStop && (
-            <Row wrap gap="xs">
-              <Journey venue={guide.venueOf(onlyStop)} metres={surroundings.metresTo?.(onlyStop)} />
-            </Row>
+            <Journey venue={guide.venueOf(onlyStop)} metres={surroundings.metresTo?.(onlyStop)} />
           )}
         </View>
         <Button

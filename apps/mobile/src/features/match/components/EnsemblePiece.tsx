@@ -57,7 +57,7 @@ export function EnsemblePiece({ id, onSwap }: EnsemblePieceProps) {
 const useStyles = themedStyles((colours) => ({
   piece: { flexGrow: 1 },
   body: { flexGrow: 1, gap: space.xs },
-  picture: { width: "100%" },
+  picture: { width: "100%", maxWidth: 168, height: "auto", aspectRatio: 1 },
   price: {
     position: "absolute",
     bottom: space.xs,

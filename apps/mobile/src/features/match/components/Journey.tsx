@@ -2,7 +2,7 @@ import { formatDistance, minutesOnFoot } from "@antique-show/shared/geo";
 import { NEARBY_M } from "@antique-show/shared/matching";
 import type { Venue } from "@antique-show/types";
 
-import { Badge } from "@/design-system";
+import { Badge, Row } from "@/design-system";
 import { OpenBadge } from "@/shared/hours/OpenBadge";
 import { useSettings } from "@/shared/settings/useSettings";
 
@@ -21,9 +21,9 @@ export function Journey({ venue, metres }: JourneyProps) {
       .filter(Boolean)
       .join(" · ");
   return (
-    <>
+    <Row wrap gap="xs">
       <OpenBadge venue={venue} />
       {metres !== undefined && <Badge icon="map-marker-outline" label={describe(metres)} />}
-    </>
+    </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { percentOf, strengthOf } from "@antique-show/shared/matching";
 import type { Venue } from "@antique-show/types";
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Badge, Icon, Row, space, Text, themedStyles } from "@/design-system";
 import { ListingRow } from "@/shared/rows/ListingRow";
@@ -9,7 +9,8 @@ import { ListingRow } from "@/shared/rows/ListingRow";
 import { strings } from "../strings";
 import { Journey } from "./Journey";
 
-const PICTURE_SIZE = 104;
+const PICTURE_SIZES = { narrow: 80, wide: 108 };
+const WIDE_FROM = 375;
 
 interface MatchRowProps {
   id: string;
@@ -21,11 +22,12 @@ interface MatchRowProps {
 
 export const MatchRow = memo(function MatchRow({ id, score, reason, ...journey }: MatchRowProps) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
     <ListingRow
       id={id}
       testID={`result-${id}`}
-      pictureSize={PICTURE_SIZE}
+      pictureSize={width < WIDE_FROM ? PICTURE_SIZES.narrow : PICTURE_SIZES.wide}
       lead={
         <Row wrap>
           <Badge tone="accent" label={strings.results.percent(percentOf(score))} />
@@ -34,8 +36,8 @@ export const MatchRow = memo(function MatchRow({ id, score, reason, ...journey }
           </Text>
         </Row>
       }
-      status={<Journey {...journey} />}
     >
+      <Journey {...journey} />
       <View style={styles.reason}>
         <Icon name="creation-outline" size={16} ink="accent" />
         <Text variant="caption" ink="soft">

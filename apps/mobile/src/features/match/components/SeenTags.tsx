@@ -51,25 +51,18 @@ export function SeenTags({ look, onRevise }: SeenTagsProps) {
           onPress={() => setTarget({})}
         />
       </Row>
-      <View style={styles.groups}>
-        {TAG_FIELDS.filter((field) => look.seen[field].length > 0).map((field) => (
-          <View key={field} style={styles.group}>
-            <Text variant="caption" ink="soft" style={styles.label}>
-              {strings.tags.fields[field]}
-            </Text>
-            <View style={styles.chips}>
-              {look.seen[field].map((tag) => (
-                <TagChip
-                  key={tag}
-                  field={field}
-                  tag={tag}
-                  accessibilityHint={strings.tags.change(tag)}
-                  onPress={() => setTarget({ field, from: tag })}
-                />
-              ))}
-            </View>
-          </View>
-        ))}
+      <View style={styles.chips}>
+        {TAG_FIELDS.flatMap((field) =>
+          look.seen[field].map((tag) => (
+            <TagChip
+              key={`${field} ${tag}`}
+              field={field}
+              tag={tag}
+              accessibilityHint={strings.tags.change[field]}
+              onPress={() => setTarget({ field, from: tag })}
+            />
+          ))
+        )}
       </View>
       {target && (
         <TagSheet
@@ -88,7 +81,7 @@ export function SeenTags({ look, onRevise }: SeenTagsProps) {
 
 const useStyles = themedStyles((colours) => ({
   card: {
-    gap: space.sm,
+    gap: space.xs,
     padding: space.md,
     paddingBottom: space.sm,
     borderRadius: radius.xl,
@@ -96,8 +89,5 @@ const useStyles = themedStyles((colours) => ({
   },
   verdict: { flex: 1, paddingLeft: space.xs },
   add: { backgroundColor: colours.surface },
-  groups: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
-  group: { maxWidth: "100%" },
-  label: { paddingLeft: space.xs },
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 }));

@@ -29,7 +29,7 @@ export function TagSheet({ look, target, onCorrect, onClose }: TagSheetProps) {
     categories: look.mode === "room" ? CATEGORIES_OF_MODE.room : CATEGORIES,
   };
   return (
-    <Sheet title={from ? strings.tags.change(from) : strings.tags.add} onClose={onClose}>
+    <Sheet title={only ? strings.tags.change[only] : strings.tags.add} onClose={onClose}>
       {(only ? [only] : TAG_FIELDS).map((field) => (
         <View key={field}>
           {!only && (
