@@ -117,7 +117,7 @@ export function answerHours(enquiry: Enquiry): Answer {
       : isShowDate(time.show, date) && hoursOn(one, date).length > 0
   );
   const when = isNow ? "right now" : dayText(date, time);
-  const dates = unknownName(enquiry) + datesText(time.show);
+  const dates = unknownName(enquiry) + datesText(enquiry.stock.guide.show);
   if (open.length === 0 || unknownName(enquiry)) {
     return say(open.length > 0 ? dates : `${dates} No shopping venue is listed as open ${when}.`);
   }
