@@ -24,7 +24,7 @@ export const strings = {
     category: "Category",
     anyCategory: "All categories",
     openNow: "Open now",
-    saved: "Saved",
+    saved: "Saved only",
     notVisited: "Not yet visited",
     matchesOutfit: "Matches my outfit",
     clear: "Clear filters",

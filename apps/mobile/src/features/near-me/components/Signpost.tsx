@@ -45,6 +45,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.brandFill,
   },
   arrived: { backgroundColor: colours.accentFill },
-  way: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
-  inLine: { flexGrow: 0, flexDirection: "row", gap: space.sm },
+  way: { alignItems: "center" },
+  inLine: { flexDirection: "row", gap: space.sm },
 }));
