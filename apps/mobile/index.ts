@@ -6,5 +6,7 @@ import { createElement } from "react";
 
 import { App } from "@/root/App";
 import { deviceServices } from "@/services/services.device";
+import { defineAlertTask } from "@/shared/alerts/alertTask";
 
+defineAlertTask(deviceServices);
 registerRootComponent(() => createElement(App, { services: deviceServices }));

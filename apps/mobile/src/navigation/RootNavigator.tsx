@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, typography, useColours, useIsDark } from "@/design-system";
 import { PendingPhoto } from "@/features/match/components/PendingPhoto";
+import { AlertsUpkeep } from "@/shared/alerts/AlertsUpkeep";
 import { SavedUpkeep } from "@/shared/saved/SavedUpkeep";
 
 import { linking } from "./linking";
@@ -38,6 +39,7 @@ function withUpkeep({ children }: PropsWithChildren) {
       {children}
       <PendingPhoto />
       <SavedUpkeep />
+      <AlertsUpkeep />
     </>
   );
 }

@@ -5,11 +5,13 @@ import { resetStores } from "zustand/vanilla";
 
 import { App } from "@/root/App";
 import { createApi } from "@/services/api/api";
+import { createFakeBackgroundLocation } from "@/services/backgroundLocation/backgroundLocation.fake";
 import { createFakeCatalogueFiles } from "@/services/catalogueFiles/catalogueFiles.fake";
 import { createFakeClock } from "@/services/clock/clock.fake";
 import { createDatabase } from "@/services/database/database";
 import { createFakeFlag } from "@/services/flags/flag.fake";
 import { createFakeLocation } from "@/services/location/location.fake";
+import { createFakeNotifications } from "@/services/notifications/notifications.fake";
 import { createFakePhotos } from "@/services/photos/photos.fake";
 import { createFakeSystemSettings } from "@/services/systemSettings/systemSettings.fake";
 
@@ -34,11 +36,13 @@ export async function aPhone(replies = {}) {
   const phone = {
     backend,
     api: createApi(backend.url),
+    backgroundLocation: createFakeBackgroundLocation(),
     catalogueFiles: createFakeCatalogueFiles(),
     clock,
     database: createDatabase(DATABASE),
     foreground: createFakeFlag(true),
     location: createFakeLocation({ now: clock.now }),
+    notifications: createFakeNotifications(),
     online: createFakeFlag(true),
     photos: createFakePhotos(),
     systemSettings: createFakeSystemSettings(),

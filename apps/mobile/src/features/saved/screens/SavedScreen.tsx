@@ -3,6 +3,7 @@ import ReorderableList from "react-native-reorderable-list";
 
 import {
   Button,
+  Card,
   contentStyles,
   EmptyState,
   Screen,
@@ -12,6 +13,7 @@ import {
   Text,
 } from "@/design-system";
 import type { ScreenProps } from "@/navigation/routes";
+import { AlertsToggle } from "@/shared/alerts/AlertsToggle";
 import { favouritesQuery } from "@/shared/saved/favourites";
 import { useStored } from "@/shared/storage/useStored";
 
@@ -35,6 +37,9 @@ export function SavedScreen({ navigation }: ScreenProps<"Saved">) {
 
   const top = (
     <View style={styles.top}>
+      <Card>
+        <AlertsToggle />
+      </Card>
       {!isEmpty && (
         <Section
           title={strings.mustVisit}
