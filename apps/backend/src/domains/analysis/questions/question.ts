@@ -1,6 +1,5 @@
-import { LOGIT_SCALE } from "../siglip/checkpoint.ts";
 import type { PromptVectors } from "../siglip/prompt-cache.ts";
-import { dot, meanDirection, softmax, type Vector } from "../siglip/vectors.ts";
+import { dot, meanDirection, type Vector } from "../siglip/vectors.ts";
 
 /** A multiple-choice question about a picture. */
 export interface Question<Tag extends string> {
@@ -13,6 +12,9 @@ export interface Question<Tag extends string> {
 /** Each tag's share of the belief, largest first. They add up to 1. */
 export type Shares<Tag> = [tag: Tag, share: number][];
 
+/** From a cosine to a logit. It is below the model's own 117, so that near misses add up too. */
+const SHARPNESS = 80;
+
 const looksOf = <Tag extends string>({ looks, wordings }: Question<Tag>) =>
   (Object.entries(looks) as [Tag, readonly string[]][]).flatMap(([tag, phrases]) =>
     phrases.map((phrase) => ({ tag, prompts: wordings.map((text) => text.replace("{}", phrase)) }))
@@ -22,7 +24,7 @@ export function promptsOf(question: Question<string>): string[] {
   return looksOf(question).flatMap(({ prompts }) => prompts);
 }
 
-/** Adds up the weights of each tag. */
+/** Adds up the weights of each tag, as shares of all the weight. */
 export function tally<Tag>(weights: Iterable<readonly [Tag, number]>): Shares<Tag> {
   const totals = new Map<Tag, number>();
   let all = 0;
@@ -31,7 +33,7 @@ export function tally<Tag>(weights: Iterable<readonly [Tag, number]>): Shares<Ta
     all += weight;
   }
   return [...totals]
-    .map(([tag, total]): [Tag, number] => [tag, total / all])
+    .map(([tag, total]): [Tag, number] => [tag, all > 0 ? total / all : 0])
     .sort(([, a], [, b]) => b - a);
 }
 
@@ -49,7 +51,7 @@ export type Ask = <Tag extends string>(question: Question<Tag>, picture: Vector)
 
 /** Answers any question whose prompts are among `promptVectors`. */
 export function createAsk(promptVectors: PromptVectors): Ask {
-  const lookVectors = new Map<object, Vector[]>();
+  const prepared = new Map<object, { tag: string; vector: Vector }[]>();
   const vectorOf = (prompt: string) => {
     const vector = promptVectors.get(prompt);
     if (!vector) {
@@ -57,12 +59,16 @@ export function createAsk(promptVectors: PromptVectors): Ask {
     }
     return vector;
   };
-  return (question, picture) => {
-    const looks = looksOf(question);
-    const vectors =
-      lookVectors.get(question) ?? looks.map(({ prompts }) => meanDirection(prompts.map(vectorOf)));
-    lookVectors.set(question, vectors);
-    const shares = softmax(vectors.map((vector) => LOGIT_SCALE * dot(vector, picture)));
-    return tally(looks.map(({ tag }, at) => [tag, shares[at] ?? 0]));
+  return <Tag extends string>(question: Question<Tag>, picture: Vector) => {
+    const looks =
+      prepared.get(question) ??
+      looksOf(question).map(({ tag, prompts }) => ({
+        tag,
+        vector: meanDirection(prompts.map(vectorOf)),
+      }));
+    prepared.set(question, looks);
+    return tally(
+      looks.map(({ tag, vector }) => [tag as Tag, Math.exp(SHARPNESS * dot(vector, picture))])
+    );
   };
 }

@@ -1,15 +1,18 @@
 import type { PhotoAdvice, PhotoMode, Tags } from "@antique-show/types";
 
 import * as outfit from "../questions/outfit.ts";
-import { type Ask, createAsk, leaders, promptsOf, shareOf } from "../questions/question.ts";
-import * as things from "../questions/things.ts";
+import * as piece from "../questions/piece.ts";
+import { createAsk, promptsOf, shareOf } from "../questions/question.ts";
+import * as room from "../questions/room.ts";
 import {
-  type ImageVectors,
+  type ImageEncoder,
   openImageEncoder,
   openTextEncoder,
   toPlanes,
 } from "../siglip/encoders.ts";
-import { embedPrompts } from "../siglip/prompt-cache.ts";
+import { embedPrompts, type PromptVectors } from "../siglip/prompt-cache.ts";
+import { brighten, qualityAdvice } from "./photo-quality.ts";
+import { TAG_READERS } from "./read-tags.ts";
 
 export interface Photo {
   mode: PhotoMode;
@@ -22,34 +25,25 @@ export interface Reading {
   advice: PhotoAdvice[];
 }
 
-function read(ask: Ask, { mode }: Photo, { embedding }: ImageVectors): Reading {
-  if (mode === "style") {
-    return {
-      seen: {
-        style: leaders(ask(outfit.OUTFIT_STYLE, embedding), 2, 0),
-        colours: leaders(ask(outfit.OUTFIT_COLOUR, embedding), 3, 0.1),
-        materials: leaders(ask(outfit.OUTFIT_MATERIAL, embedding), 2, 0.3),
-        categories: ["clothing"],
-      },
-      advice: shareOf(ask(outfit.SUBJECT, embedding), "outfit") < 0.5 ? ["no-outfit"] : [],
-    };
-  }
-  const style = mode === "room" ? things.ROOM_STYLE : things.PIECE_STYLE;
-  return {
-    seen: {
-      style: leaders(ask(style, embedding), 2, 0),
-      colours: leaders(ask(things.THING_COLOUR, embedding), 3, 0.3),
-      materials: leaders(ask(things.THING_MATERIAL, embedding), 2, 0.3),
-      categories: leaders(ask(things.CATEGORY, embedding), mode === "room" ? 3 : 1, 0),
-    },
-    advice: [],
+export type PhotoReader = (photo: Photo) => Promise<Reading>;
+
+export const PROMPTS = Object.values({ ...outfit, ...piece, ...room }).flatMap(promptsOf);
+
+export function createPhotoReader(encoder: ImageEncoder, prompts: PromptVectors): PhotoReader {
+  const ask = createAsk(prompts);
+  return async ({ mode, pixels }) => {
+    const lit = brighten(pixels);
+    const image = await encoder.encode(toPlanes(lit));
+    const advice = qualityAdvice(pixels);
+    if (mode === "style" && shareOf(ask(outfit.SUBJECT, image.embedding), "outfit") < 0.5) {
+      advice.unshift("no-outfit");
+    }
+    return { seen: TAG_READERS[mode](ask, image, lit), advice };
   };
 }
 
-/** Loads the model from its folder. Reading blocks the thread for the length of a pass. */
-export async function openPhotoReader(folder: string): Promise<(photo: Photo) => Promise<Reading>> {
-  const prompts = Object.values({ ...outfit, ...things }).flatMap(promptsOf);
-  const ask = createAsk(await embedPrompts(folder, prompts, openTextEncoder));
-  const encoder = await openImageEncoder(folder);
-  return async (photo) => read(ask, photo, await encoder.encode(toPlanes(photo.pixels)));
+/** The text half of the model is released before the image half loads, to keep memory low. */
+export async function openPhotoReader(folder: string): Promise<PhotoReader> {
+  const prompts = await embedPrompts(folder, PROMPTS, openTextEncoder);
+  return createPhotoReader(await openImageEncoder(folder), prompts);
 }

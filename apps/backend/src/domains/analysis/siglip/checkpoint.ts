@@ -25,8 +25,6 @@ export const GRID = 14;
 export const PATCHES = GRID * GRID;
 /** Every text is padded to this many tokens. */
 export const TOKENS = 64;
-/** Turns a cosine into a logit. */
-export const LOGIT_SCALE = 117.33;
 
 export interface TensorPlace {
   shape: number[];

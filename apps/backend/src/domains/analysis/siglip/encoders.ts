@@ -14,6 +14,8 @@ const TEXTS_PER_PASS = 8;
 export interface ImageVectors {
   /** What the whole picture shows, among the vectors of texts. */
   embedding: Vector;
+  /** The same for each patch, row by row. */
+  patches: Vector[];
 }
 
 export interface ImageEncoder {
@@ -41,7 +43,10 @@ export async function openImageEncoder(weightsFolder: string): Promise<ImageEnco
   return {
     async encode(planes) {
       const outputs = await session.run({ pixels: new Tensor(planes, [1, 3, SIDE, SIDE]) });
-      return { embedding: floatsOf(outputs, "embedding") };
+      return {
+        embedding: floatsOf(outputs, "embedding"),
+        patches: rowsOf(floatsOf(outputs, "patches")),
+      };
     },
   };
 }

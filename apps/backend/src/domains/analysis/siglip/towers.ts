@@ -60,7 +60,10 @@ class Transformer extends GraphBuilder {
   }
 }
 
-/** From `pixels` (RGB planes in -1..1) to a unit `embedding`. */
+/**
+ * From `pixels` (RGB planes in -1..1) to a unit `embedding`, and to `patches`: what the embedding
+ * would be if the pooling head attended to one patch alone, for each patch in reading order.
+ */
 export function imageTower(index: TensorIndex): Uint8Array {
   const net = new Transformer(index);
   const stem = "vision_model.embeddings.patch_embedding";
@@ -95,7 +98,10 @@ export function imageTower(index: TensorIndex): Uint8Array {
   const values = project(tokens, 2);
   return net.encode(
     { name: "pixels", type: "float", shape: [1, 3, SIDE, SIDE] },
-    { embedding: finish(net.attend(probe, project(tokens, 1), values, 1, PATCHES)) }
+    {
+      embedding: finish(net.attend(probe, project(tokens, 1), values, 1, PATCHES)),
+      patches: finish(values),
+    }
   );
 }
 

@@ -2,9 +2,9 @@ import { WIDTH } from "./checkpoint.ts";
 
 export type Vector = Float32Array;
 
-export function rowsOf(matrix: Float32Array, width = WIDTH): Vector[] {
-  return Array.from({ length: matrix.length / width }, (_, row) =>
-    matrix.subarray(row * width, (row + 1) * width)
+export function rowsOf(matrix: Float32Array): Vector[] {
+  return Array.from({ length: matrix.length / WIDTH }, (_, row) =>
+    matrix.subarray(row * WIDTH, (row + 1) * WIDTH)
   );
 }
 
@@ -23,11 +23,4 @@ export function meanDirection(vectors: readonly Vector[]): Vector {
   const total = new Float32Array(WIDTH).map((_, i) => sum(vectors.map((vector) => vector[i] ?? 0)));
   const length = Math.sqrt(dot(total, total));
   return total.map((value) => value / length);
-}
-
-export function softmax(logits: readonly number[]): number[] {
-  const top = Math.max(...logits);
-  const weights = logits.map((logit) => Math.exp(logit - top));
-  const total = sum(weights);
-  return weights.map((weight) => weight / total);
 }

@@ -19,9 +19,18 @@ export const CATEGORY: Question<Category> = {
       "a necktie",
       "shoes",
       "a hair clip",
+      "a belt buckle",
     ],
     clothing: ["a dress", "a jacket", "a shirt", "trousers"],
-    tables: ["a dining table", "a coffee table", "a side table", "a console table", "a desk"],
+    tables: [
+      "a dining table",
+      "a coffee table",
+      "a side table",
+      "a console table",
+      "a desk",
+      "a wooden farmhouse table",
+      "a workbench",
+    ],
     seating: ["a chair", "an armchair", "a sofa", "a bench", "a stool", "an ottoman"],
     storage: [
       "a cabinet",
@@ -30,6 +39,7 @@ export const CATEGORY: Question<Category> = {
       "a wardrobe",
       "a bookcase",
       "a storage trunk",
+      "a bedside cabinet with drawers",
     ],
     beds: ["a bed", "a headboard", "a cradle"],
     lighting: [
@@ -41,7 +51,14 @@ export const CATEGORY: Question<Category> = {
       "a lantern",
     ],
     rugs: ["a rug", "a carpet"],
-    textiles: ["a quilt", "a throw blanket", "a cushion", "curtains", "a tablecloth"],
+    textiles: [
+      "a quilt",
+      "a throw blanket",
+      "a cushion",
+      "curtains",
+      "a tablecloth",
+      "an embroidered linen cloth",
+    ],
     ceramics: [
       "a ceramic vase",
       "a pottery jug",
@@ -49,9 +66,17 @@ export const CATEGORY: Question<Category> = {
       "a ceramic bowl",
       "a teapot",
       "a cup",
+      "a porcelain tureen",
     ],
     glassware: ["a glass vase", "a drinking glass", "a glass bottle", "a glass bowl"],
-    silverware: ["cutlery", "a silver tray", "a silver tea service"],
+    silverware: [
+      "cutlery",
+      "a silver tray",
+      "a silver tea service",
+      "a silver jug",
+      "a silver goblet",
+      "a silver urn",
+    ],
     mirrors: ["a mirror"],
     clocks: ["a wall clock", "a mantel clock", "an alarm clock"],
     art: ["a painting", "a framed art print", "a drawing", "a sculpture"],
@@ -65,59 +90,67 @@ export const CATEGORY: Question<Category> = {
       "an old sign",
       "a typewriter",
       "a radio",
+      "a bucket",
     ],
-    garden: ["a plant pot", "a birdbath", "a watering can", "a garden statue"],
+    garden: [
+      "a plant pot",
+      "a birdbath",
+      "a watering can",
+      "a garden statue",
+      "cast iron garden furniture",
+    ],
   },
 };
 
-export const PIECE_STYLE: Question<Style> = {
-  wordings: ["{} style antique", "a photo of {} style furniture and decor"],
+export const FURNISHING_STYLE: Question<Style> = {
+  wordings: ["a photo of {} furniture", "{} home decor"],
   looks: {
-    farmhouse: ["farmhouse"],
-    rustic: ["rustic"],
+    farmhouse: ["farmhouse", "country pine", "white painted country"],
+    rustic: ["rustic", "reclaimed wood"],
     industrial: ["industrial"],
-    "mid-century": ["mid-century modern"],
+    "mid-century": ["mid-century modern", "danish teak"],
     "art-deco": ["art deco"],
     "art-nouveau": ["art nouveau"],
     victorian: ["victorian"],
     french: ["french provincial"],
-    classic: ["classic traditional"],
+    classic: ["traditional", "classic mahogany"],
     coastal: ["coastal"],
     bohemian: ["bohemian"],
-    western: ["western"],
+    western: ["southwestern"],
     minimalist: ["minimalist"],
-    glam: ["glamorous"],
-    romantic: ["romantic"],
+    glam: ["hollywood glam"],
+    romantic: ["shabby chic"],
     retro: ["retro"],
     folk: ["folk art"],
-    asian: ["asian"],
+    asian: ["chinese", "japanese"],
     gothic: ["gothic"],
   },
 };
 
-export const ROOM_STYLE: Question<Style> = {
-  wordings: ["a photo of a {} interior", "a room in {} style"],
+export const WEARABLE_STYLE: Question<Style> = {
+  wordings: ["a photo of {} jewellery", "a {} fashion accessory"],
   looks: {
-    farmhouse: ["farmhouse", "country cottage"],
-    rustic: ["rustic", "log cabin"],
-    industrial: ["industrial", "brick and concrete loft"],
-    "mid-century": ["mid-century modern"],
+    classic: ["classic"],
+    casual: ["casual"],
+    formal: ["formal"],
+    minimalist: ["minimalist"],
+    glam: ["glamorous"],
+    romantic: ["romantic"],
+    bohemian: ["bohemian"],
+    western: ["western"],
+    retro: ["retro"],
     "art-deco": ["art deco"],
     "art-nouveau": ["art nouveau"],
     victorian: ["victorian"],
-    french: ["french provincial", "rococo"],
-    classic: ["traditional", "classic"],
+    "mid-century": ["mid-century"],
+    folk: ["folk"],
+    gothic: ["gothic"],
+    asian: ["asian"],
     coastal: ["coastal"],
-    bohemian: ["bohemian"],
-    western: ["southwestern ranch"],
-    minimalist: ["minimalist", "scandinavian"],
-    glam: ["hollywood glam"],
-    retro: ["retro", "pop art"],
-    asian: ["japanese", "chinese"],
   },
 };
 
-export const THING_MATERIAL: Question<Material> = {
+export const PIECE_MATERIAL: Question<Material> = {
   wordings: ["a photo of something made of {}"],
   looks: {
     wood: ["wood"],
@@ -146,7 +179,7 @@ export const THING_MATERIAL: Question<Material> = {
   },
 };
 
-export const THING_COLOUR: Question<Colour> = {
+export const PIECE_COLOUR: Question<Colour> = {
   wordings: ["a photo of {} furniture and decor", "a {} object"],
   looks: {
     black: ["black"],

@@ -1,0 +1,59 @@
+import type { PhotoAdvice } from "@antique-show/types";
+
+import { SIDE } from "../siglip/checkpoint.ts";
+
+/** The highlights are the level, out of 255, that all but this share of the pixels stay under. */
+const HIGHLIGHT_SHARE = 0.02;
+const DARK_HIGHLIGHTS = 80;
+const NORMAL_HIGHLIGHTS = 200;
+const MOST_GAIN = 4;
+/** Sharp photos score 0.9 or more; a blur of 6 pixels in 1024 scores about 0.3. */
+const BLURRED_SHARPNESS = 0.3;
+
+function lumaOf(pixels: Uint8Array): Uint8Array {
+  const channel = (at: number, offset: number) => pixels[at * 3 + offset] ?? 0;
+  return new Uint8Array(SIDE * SIDE).map((_, at) =>
+    Math.round(0.299 * channel(at, 0) + 0.587 * channel(at, 1) + 0.114 * channel(at, 2))
+  );
+}
+
+function highlightsOf(pixels: Uint8Array): number {
+  const channel = (at: number, offset: number) => pixels[at * 3 + offset] ?? 0;
+  // The strongest channel, since a vivid blue wall is well lit although its luma is low.
+  const levels = new Uint8Array(SIDE * SIDE).map((_, at) =>
+    Math.max(channel(at, 0), channel(at, 1), channel(at, 2))
+  );
+  return levels.sort()[Math.floor(levels.length * (1 - HIGHLIGHT_SHARE))] ?? 0;
+}
+
+/** How abruptly slopes change, against how steep they are: contrast and exposure cancel out. */
+function sharpness(luma: Uint8Array, direction: "across" | "down"): number {
+  const step = direction === "across" ? 1 : SIDE;
+  let bends = 1;
+  let slopes = 1;
+  for (let y = 1; y < SIDE - 1; y++) {
+    for (let at = y * SIDE + 1; at < (y + 1) * SIDE - 1; at++) {
+      const before = (luma[at] ?? 0) - (luma[at - step] ?? 0);
+      const after = (luma[at + step] ?? 0) - (luma[at] ?? 0);
+      bends += (after - before) ** 2;
+      slopes += after ** 2;
+    }
+  }
+  return bends / slopes;
+}
+
+export function qualityAdvice(pixels: Uint8Array): PhotoAdvice[] {
+  if (highlightsOf(pixels) < DARK_HIGHLIGHTS) {
+    return ["dark"];
+  }
+  const luma = lumaOf(pixels);
+  // A shaken camera blurs one direction only.
+  const least = Math.min(sharpness(luma, "across"), sharpness(luma, "down"));
+  return least < BLURRED_SHARPNESS ? ["blurred"] : [];
+}
+
+/** Lifts a dim photo towards normal exposure, so that white is not read as grey or blue as black. */
+export function brighten(pixels: Uint8Array): Uint8Array {
+  const gain = Math.min(NORMAL_HIGHLIGHTS / highlightsOf(pixels), MOST_GAIN);
+  return gain > 1 ? pixels.map((value) => Math.min(Math.round(value * gain), 255)) : pixels;
+}
