@@ -128,7 +128,7 @@ export const FURNISHING_STYLE: Question<Style> = {
 };
 
 export const WEARABLE_STYLE: Question<Style> = {
-  wordings: ["a photo of {} jewellery", "a {} fashion accessory"],
+  wordings: ["{} style"],
   looks: {
     classic: ["classic"],
     casual: ["casual"],
