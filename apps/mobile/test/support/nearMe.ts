@@ -29,7 +29,10 @@ export async function openNearMe(catalogue = {}, prepare = standAtOrigin) {
   await prepare(phone);
   // A screen with no animation, since one begun on real timers never ends on fake ones.
   await phone.open("/info");
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
+  jest.useFakeTimers({
+    now: phone.clock.now(),
+    doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
+  });
   openTab("Near Me");
   await wait(phone, 100);
   return phone;

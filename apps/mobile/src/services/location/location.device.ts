@@ -1,5 +1,6 @@
 import { type Fix, knownAccuracy, wrapDegrees } from "@antique-show/shared/geo";
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 
 import type { LocationAccess, LocationService } from "./location";
 
@@ -23,6 +24,14 @@ export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
     accuracy: knownAccuracy(coords.accuracy),
     time: Math.round(timestamp),
   };
+}
+
+/**
+ * Android sends no stale fix to a live request, but may date it by satellite time, which would make
+ * every fix look old on a phone whose clock is fast. iOS does the opposite on both counts.
+ */
+function toLiveFix(location: Location.LocationObject): Fix {
+  return toFix(Platform.OS === "android" ? { ...location, timestamp: Date.now() } : location);
 }
 
 function toAccess(permission: Location.LocationPermissionResponse): LocationAccess {
@@ -85,10 +94,10 @@ export const deviceLocation: LocationService = {
   watch: (onFix, onError) =>
     subscribe<Location.LocationObject>(
       (...listeners) => Location.watchPositionAsync(OPTIONS, ...listeners),
-      (location) => onFix(toFix(location)),
+      (location) => onFix(toLiveFix(location)),
       onError
     ),
-  currentFix: () => Location.getCurrentPositionAsync(OPTIONS).then(toFix),
+  currentFix: () => Location.getCurrentPositionAsync(OPTIONS).then(toLiveFix),
   lastKnownFix: () =>
     Location.getLastKnownPositionAsync().then(
       (location) => location && toFix(location),

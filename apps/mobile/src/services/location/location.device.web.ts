@@ -9,6 +9,9 @@ const ACCESS = { granted: "granted", denied: "denied", prompt: "notAsked" } as c
 /** The live watch's newest position. A browser reports every change, so it is still current. */
 let watched: GeolocationPosition | null = null;
 
+/** Safari goes on reporting "prompt" after a grant that lasts for one visit. */
+let wasGranted = false;
+
 /** Dated on arrival: no cached position is accepted, and browsers disagree on the epoch. */
 function toFix({ coords }: GeolocationPosition): Fix {
   return {
@@ -21,18 +24,19 @@ function toFix({ coords }: GeolocationPosition): Fix {
 
 async function getAccess(): Promise<LocationAccess> {
   const { state } = await navigator.permissions.query({ name: "geolocation" });
-  return ACCESS[state];
+  return state === "prompt" && wasGranted ? "granted" : ACCESS[state];
 }
 
 /** Asking for a position is a browser's only way to prompt. Any other failure follows a grant. */
-function requestAccess(): Promise<LocationAccess> {
-  return new Promise((resolve) => {
+async function requestAccess(): Promise<LocationAccess> {
+  wasGranted = await new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
-      () => resolve("granted"),
-      (error) => resolve(error.code === error.PERMISSION_DENIED ? "blocked" : "granted"),
+      () => resolve(true),
+      (error) => resolve(error.code !== error.PERMISSION_DENIED),
       { maximumAge: Infinity, timeout: 1000 }
     );
   });
+  return wasGranted ? "granted" : "blocked";
 }
 
 export const deviceLocation: LocationService = {
@@ -48,6 +52,7 @@ export const deviceLocation: LocationService = {
         watched = null;
         // A browser's watch outlives a lost signal. Only a refusal ends it.
         if (error.code === error.PERMISSION_DENIED) {
+          wasGranted = false;
           onError();
         }
       },

@@ -4,6 +4,7 @@ import { openNearMe, rows, wait } from "@test/nearMe";
 import { press } from "@test/renderApp";
 import { act, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 
 import { deviceLocation } from "@/services/location/location.device";
 import { readParkingSpot } from "@/shared/parking/parkingSpot";
@@ -139,7 +140,6 @@ describe("with no usable position", () => {
 
   it("waits, using no fix from hours ago, and in time admits to having none", async () => {
     await open({}, () => (system.lastKnown = reading(0, 5, 2 * 3_600_000)));
-    send(system.lastKnown);
     expect(screen.getByText("Finding your position…")).toBeOnTheScreen();
     await wait(phone, 31_000);
     expect(screen.getByText("Can't find your position")).toBeOnTheScreen();
@@ -159,6 +159,12 @@ describe("the watch", () => {
     expect(rows()).toEqual(["A 20 m", "B 40 m"]);
     expect(system.watches.size).toBe(1);
     expect(system.watches.has(ended)).toBe(false);
+  });
+
+  it("takes an old-dated fix as iOS's cache, or as Android's satellite time", async () => {
+    await open();
+    send(reading(0, 5, 3_600_000));
+    expect(rows()).toEqual(Platform.select({ ios: [], android: ["A 40 m", "B 100 m"] }));
   });
 
   it("shows an error when it cannot start, and recovers unasked", async () => {

@@ -69,6 +69,14 @@ describe("holding still", () => {
     expect(rows()).toEqual(["B 10 m", "A 50 m"]);
   });
 
+  it("does not stay frozen when the end of a touch is lost", async () => {
+    const phone = await openNearMe();
+    fireEvent(screen.getByTestId("near-me-list"), "touchStart");
+    walkTo(phone, 0, 90);
+    await wait(phone, 31_000);
+    expect(rows()).toEqual(["B 10 m", "A 50 m"]);
+  });
+
   it("keeps her place while she reads further down, until she is back at the top", async () => {
     const phone = await openNearMe();
     scrollTo(900);

@@ -33,8 +33,9 @@ export const Essentials = memo(function Essentials({ origin }: EssentialsProps) 
   const parking = useParkingFlow();
   const openMap = useOpenMap();
   const [opened, setOpened] = useState<EssentialKind | "car">();
+  const hasPanel = opened === "car" ? spot !== null : opened !== undefined;
   // Steps of 25 m are too coarse for the last few rows of a car park.
-  const latest = useLatestFix({ enabled: opened !== undefined && !origin.isPlanning });
+  const latest = useLatestFix({ enabled: hasPanel && !origin.isPlanning });
 
   const wordsTo = (place: Point) => describeLeg(legBetween(latest ?? origin.point, place), origin);
   const toggleProps = (tile: typeof opened) => ({

@@ -3,6 +3,8 @@ import type { PointerEvent } from "react-native";
 
 /** Covers the gap between two taps, and between a flick and its first scroll event. */
 const SETTLE_MS = 600;
+/** No real finger is this still. The end of a touch is lost if its view goes first. */
+const LOST_TOUCH_MS = 30_000;
 
 /** Whether a finger is on the list, has only just left it, or has set it gliding. */
 export function useTouchHold() {
@@ -11,12 +13,15 @@ export function useTouchHold() {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
+  function release() {
+    isDown.current = false;
+    setIsTouched(false);
+  }
+
   function hold() {
     setIsTouched(true);
     clearTimeout(timer.current);
-    if (!isDown.current) {
-      timer.current = setTimeout(() => setIsTouched(false), SETTLE_MS);
-    }
+    timer.current = setTimeout(release, isDown.current ? LOST_TOUCH_MS : SETTLE_MS);
   }
 
   function press() {
@@ -36,6 +41,7 @@ export function useTouchHold() {
     /** Phones send touch events. A mouse sends only pointer events. */
     areaProps: {
       onTouchStart: press,
+      onTouchMove: press,
       onTouchEnd: lift,
       onTouchCancel: lift,
       onPointerDown: press,
