@@ -6,8 +6,9 @@ import { type Bounds, boundsOf } from "./viewport.ts";
 const METRES_PER_DEGREE = 111_195;
 const CORNERS = 32;
 const GROUNDS_MARGIN_M = 14;
-/** Five minutes on foot. Neighbours' outlines merge, and trace the shape of the show. */
+/** Five and fifteen minutes on foot. Neighbours' outlines merge, and trace the shape of the show. */
 const SURROUNDINGS_MARGIN_M = 375;
+const OUTSKIRTS_MARGIN_M = 1125;
 
 export interface Outline {
   /** A closed ring, anticlockwise. */
@@ -22,6 +23,7 @@ export interface Grounds {
   /** Hugs the booths. */
   site: Outline;
   surroundings: Outline;
+  outskirts: Outline;
 }
 
 const DIRECTIONS = Array.from({ length: CORNERS + 1 }, (_, corner) => {
@@ -50,7 +52,11 @@ function outlinesAround(pin: Point, booths: readonly Point[]) {
     }));
     return { ring, bounds: boundsOf(ring) };
   };
-  return { site: outline(GROUNDS_MARGIN_M), surroundings: outline(SURROUNDINGS_MARGIN_M) };
+  return {
+    site: outline(GROUNDS_MARGIN_M),
+    surroundings: outline(SURROUNDINGS_MARGIN_M),
+    outskirts: outline(OUTSKIRTS_MARGIN_M),
+  };
 }
 
 export const groundsOf: (guide: Guide) => Grounds[] = perGuide((guide) =>

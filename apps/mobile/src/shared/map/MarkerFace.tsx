@@ -3,17 +3,11 @@ import { View } from "react-native";
 import { Icon, radius, space, Text, themedStyles, TOUCH_TARGET, useColours } from "@/design-system";
 
 import { fillOf, KIND_ICONS } from "./kinds";
-import { boxOf, type Caption, type MarkerLook } from "./marker";
+import { boxOf, type Caption, type ClusterLook, type MarkerLook, type PinLook } from "./marker";
 
 const DISC = 40;
 const SMALL_DISC = 34;
 const BADGE = 18;
-/** Badges sit on the disc's rim, inside the box: Android crops a marker to it. */
-const BADGE_CORNERS = [
-  { top: 0, right: 0 },
-  { top: 0, left: 0 },
-  { bottom: 0, right: 0 },
-];
 
 interface MarkerFaceProps {
   look: MarkerLook;
@@ -32,58 +26,63 @@ export function MarkerFace({ look }: MarkerFaceProps) {
       </View>
     );
   }
-  const fill = { backgroundColor: fillOf(look.kind, colours) };
   if (look.shape === "flag") {
+    const fill = { backgroundColor: fillOf(look.kind, colours) };
     return (
       <View collapsable={false} style={[styles.flag, { width, height }]}>
-        <View style={[styles.tip, fill]} />
-        <View style={[styles.centred, styles.disc, styles.head, fill]}>
-          <Icon name={KIND_ICONS[look.kind]} ink="onFill" />
+        <View style={[styles.drop, fill]} />
+        <View style={[styles.centred, styles.target]}>
+          <Icon name={KIND_ICONS[look.kind]} size={20} ink="onFill" />
         </View>
       </View>
     );
   }
-  const isVendor = look.shape === "pin" && look.kind === "vendor";
   return (
     <View
       collapsable={false}
       style={[styles.row, look.caption?.side === "left" && styles.reversed, { width, height }]}
     >
       <View style={[styles.centred, styles.target]}>
-        {look.shape === "cluster" ? (
-          <>
-            <View style={[styles.centred, styles.disc, fill]}>
-              <Text
-                variant={look.count < 1000 ? "pin" : "tab"}
-                ink="onFill"
-                allowFontScaling={false}
-              >
-                {look.count}
-              </Text>
-            </View>
-            {look.badges.map((kind, place) => (
-              <View key={kind} style={[styles.centred, styles.badge, BADGE_CORNERS[place]]}>
-                <Icon name={KIND_ICONS[kind]} size={13} ink="success" />
-              </View>
-            ))}
-          </>
-        ) : (
-          <>
-            <View
-              style={[styles.centred, styles.disc, styles.small, isVendor ? styles.hollow : fill]}
-            >
-              <Icon name={KIND_ICONS[look.kind]} size={18} ink={isVendor ? "brand" : "onFill"} />
-            </View>
-            {look.isSaved && (
-              <View style={[styles.centred, styles.badge, BADGE_CORNERS[0]]}>
-                <Icon name="heart" size={12} ink="heart" />
-              </View>
-            )}
-          </>
-        )}
+        {look.shape === "cluster" ? <ClusterDisc {...look} /> : <PlaceDisc {...look} />}
       </View>
       {look.caption && <CaptionText {...look.caption} />}
     </View>
+  );
+}
+
+function ClusterDisc({ kind, count, badges }: ClusterLook) {
+  const styles = useStyles();
+  const fill = { backgroundColor: fillOf(kind, useColours()) };
+  return (
+    <View style={[styles.centred, styles.disc, badges.length > 0 && styles.tile, fill]}>
+      <Text variant={count < 1000 ? "pin" : "tab"} ink="onFill" allowFontScaling={false}>
+        {count}
+      </Text>
+      <View style={styles.badges}>
+        {badges.map((badge) => (
+          <Icon key={badge} name={KIND_ICONS[badge]} size={12} ink="onFill" />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Booths are hollow, so that their venue stands out among them. */
+function PlaceDisc({ kind, isSaved }: PinLook) {
+  const styles = useStyles();
+  const fill = { backgroundColor: fillOf(kind, useColours()) };
+  const isBooth = kind === "vendor";
+  return (
+    <>
+      <View style={[styles.centred, styles.disc, styles.small, isBooth ? styles.hollow : fill]}>
+        <Icon name={KIND_ICONS[kind]} size={18} ink={isBooth ? "brand" : "onFill"} />
+      </View>
+      {isSaved && (
+        <View style={[styles.centred, styles.badge]}>
+          <Icon name="heart" size={12} ink="heart" />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -115,8 +114,12 @@ const useStyles = themedStyles((colours) => ({
   },
   small: { width: SMALL_DISC, height: SMALL_DISC },
   hollow: { borderColor: colours.brandFill, backgroundColor: colours.surface },
+  tile: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.md, borderWidth: 0 },
+  badges: { flexDirection: "row", gap: 1 },
   badge: {
     position: "absolute",
+    top: 0,
+    right: 0,
     width: BADGE,
     height: BADGE,
     borderRadius: radius.full,
@@ -132,13 +135,16 @@ const useStyles = themedStyles((colours) => ({
   },
   ranged: { textAlign: "right" },
   flag: { alignItems: "center" },
-  head: { width: TOUCH_TARGET, height: TOUCH_TARGET },
-  tip: {
+  // A square with one sharp corner, turned to point down.
+  drop: {
     position: "absolute",
-    bottom: 4,
-    width: 18,
-    height: 18,
-    borderRadius: 2,
+    top: (TOUCH_TARGET - DISC) / 2,
+    width: DISC,
+    height: DISC,
+    borderRadius: DISC / 2,
+    borderBottomRightRadius: 2,
+    borderWidth: 2,
+    borderColor: colours.surface,
     transform: [{ rotate: "45deg" }],
   },
   halo: {

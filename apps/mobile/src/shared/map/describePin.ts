@@ -30,14 +30,16 @@ export function labelOf({ name, kind }: Place): string {
 }
 
 /** "12 vendors, 1 shopping venue" */
-export function describeContents({ counts }: Pin): string {
+function describeContents({ counts }: Pin): string {
   return PLACE_KINDS.flatMap((kind) =>
     counts[kind] ? strings.count(kind, counts[kind]) : []
   ).join(", ");
 }
 
-function captionOf({ lead, places }: Pin) {
-  const text = places.length === 1 || isVenue(lead) ? nameOf(lead) : "";
+function captionOf({ lead, places, counts }: Pin) {
+  const venues = VENUE_CATEGORIES.reduce((sum, category) => sum + (counts[category] ?? 0), 0);
+  const name = venues > 1 ? strings.andMore(nameOf(lead), venues - 1) : nameOf(lead);
+  const text = places.length === 1 || venues > 0 ? name : "";
   const width = Math.min(CAPTION_WIDTH, Math.ceil(text.length * LETTER_WIDTH) + CAPTION_PADDING);
   return text ? { text, width, height: CAPTION_HEIGHT } : undefined;
 }

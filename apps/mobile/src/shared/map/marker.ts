@@ -4,7 +4,7 @@ import type { Point } from "@antique-show/types";
 import { TOUCH_TARGET } from "@/design-system";
 
 export const CAPTION_WIDTH = 104;
-const FLAG_HEIGHT = 56;
+const FLAG_HEIGHT = 50;
 const DOT_SIZE = 28;
 
 export type MarkerKind = PlaceKind | "car";
@@ -15,10 +15,25 @@ export interface Caption {
   width: number;
 }
 
+export interface PinLook {
+  shape: "pin";
+  kind: PlaceKind;
+  isSaved: boolean;
+  caption?: Caption;
+}
+
+export interface ClusterLook {
+  shape: "cluster";
+  kind: PlaceKind;
+  count: number;
+  /** The essentials inside it, which must show from any height. */
+  badges: PlaceKind[];
+  caption?: Caption;
+}
+
 export type MarkerLook =
-  | { shape: "pin"; kind: PlaceKind; isSaved: boolean; caption?: Caption }
-  /** `badges` are the essentials inside it, which must show from any height. */
-  | { shape: "cluster"; kind: PlaceKind; count: number; badges: PlaceKind[]; caption?: Caption }
+  | PinLook
+  | ClusterLook
   /** Stands above its point, so that what lies there still shows. */
   | { shape: "flag"; kind: MarkerKind }
   | { shape: "dot" };

@@ -22,5 +22,6 @@ export const strings = {
     ...shared.essentialKinds,
   } satisfies Record<PlaceKind, string>,
   count: (kind: PlaceKind, count: number) => `${count} ${plurals[kind][count === 1 ? 0 : 1]}`,
+  andMore: (venue: string, more: number) => `${venue} +${more}`,
   around: (contents: string, venue: string) => `${contents}, around ${venue}`,
 };

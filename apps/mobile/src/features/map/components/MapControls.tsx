@@ -2,9 +2,14 @@ import { MAX_ZOOM, MIN_ZOOM } from "@antique-show/shared/clusters";
 import { View } from "react-native";
 
 import { IconButton, radius, shadow, space, themedStyles } from "@/design-system";
+import { useGuide } from "@/shared/catalogue/useGuide";
+import { frameShow } from "@/shared/map/framing";
 import type { MapCamera } from "@/shared/map/useMapCamera";
 
 import { strings } from "../strings";
+
+/** Below this height a column of buttons would cover too much of the map. */
+const SHORT_MAP = 260;
 
 interface MapControlsProps {
   camera: MapCamera;
@@ -13,11 +18,13 @@ interface MapControlsProps {
 
 export function MapControls({ camera, onLocate }: MapControlsProps) {
   const styles = useStyles();
-  const { centre, zoom } = camera.viewport;
+  const guide = useGuide();
+  const { centre, zoom, height } = camera.viewport;
+  const direction = height < SHORT_MAP && styles.inARow;
   const zoomBy = (step: number) => camera.show({ points: [centre], closestZoom: zoom + step });
   return (
-    <View style={styles.controls}>
-      <View style={styles.group}>
+    <View style={[styles.controls, direction]}>
+      <View style={[styles.group, direction]}>
         <IconButton
           icon="plus"
           label={strings.zoomIn}
@@ -31,7 +38,12 @@ export function MapControls({ camera, onLocate }: MapControlsProps) {
           onPress={() => zoomBy(-1)}
         />
       </View>
-      <View style={styles.group}>
+      <View style={[styles.group, direction]}>
+        <IconButton
+          icon="arrow-expand-all"
+          label={strings.wholeShow}
+          onPress={() => camera.show(frameShow(guide))}
+        />
         <IconButton icon="crosshairs-gps" label={strings.locate} onPress={onLocate} />
       </View>
     </View>
@@ -41,6 +53,7 @@ export function MapControls({ camera, onLocate }: MapControlsProps) {
 const useStyles = themedStyles((colours) => ({
   // High enough to leave the provider's legal link in view.
   controls: { position: "absolute", right: space.md, bottom: space.huge, gap: space.sm },
+  inARow: { flexDirection: "row" },
   group: {
     borderRadius: radius.xl,
     borderWidth: 1,

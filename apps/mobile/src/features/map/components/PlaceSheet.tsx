@@ -64,7 +64,7 @@ function Summary({ listing }: { listing: Listing }) {
     <Row gap="md" style={styles.summary}>
       {!isCramped && <Picture listing={listing} size={80} />}
       <View style={styles.words}>
-        <Text ink="soft">
+        <Text variant="caption" ink="soft">
           {vendor ? describePlace(venue.name, vendor.booth) : map.kinds[venue.category]}
         </Text>
         {vendor ? (

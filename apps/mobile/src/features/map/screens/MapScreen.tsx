@@ -2,10 +2,9 @@ import { contains, visibleBounds } from "@antique-show/shared/clusters";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 
-import { Button, Notice, Screen, space, TabHeader, themedStyles } from "@/design-system";
+import { Button, Notice, Screen, space, themedStyles } from "@/design-system";
 import type { ScreenProps } from "@/navigation/routes";
-import { useGuide } from "@/shared/catalogue/useGuide";
-import { framePoints, frameShow } from "@/shared/map/framing";
+import { framePoints } from "@/shared/map/framing";
 import { MapView } from "@/shared/map/MapView";
 import { useParkingSpot } from "@/shared/parking/parkingSpot";
 import { useParkingFlow } from "@/shared/parking/useParkingFlow";
@@ -13,7 +12,7 @@ import { LocationPrompt } from "@/shared/position/LocationPrompt";
 import { useLatestFix, usePosition } from "@/shared/position/usePosition";
 import { useSavedIds } from "@/shared/saved/useSaved";
 
-import { FilterChips } from "../components/FilterChips";
+import { MapHeader } from "../components/MapHeader";
 import { MapControls } from "../components/MapControls";
 import { MapDock } from "../components/MapDock";
 import { MapSheet, type Selection } from "../components/MapSheet";
@@ -31,7 +30,6 @@ import { strings } from "../strings";
 
 export function MapScreen({ navigation, route: { params } }: ScreenProps<"Map">) {
   const styles = useStyles();
-  const guide = useGuide();
   const isFocused = useIsFocused();
   const { status, fix } = usePosition({ enabled: isFocused });
   const you = useLatestFix({ enabled: isFocused }) ?? fix;
@@ -79,19 +77,8 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<"Map">)
     }
   });
 
-  const wholeShow = (
-    <Button
-      kind="text"
-      size="small"
-      icon="arrow-expand-all"
-      label={strings.wholeShow}
-      onPress={() => camera.show(frameShow(guide))}
-    />
-  );
-
   return (
-    <Screen header={<TabHeader title={strings.title} action={wholeShow} />}>
-      <FilterChips chips={chips} onChange={changeChips} />
+    <Screen header={<MapHeader chips={chips} onChange={changeChips} />}>
       <MapView
         camera={camera}
         markers={[

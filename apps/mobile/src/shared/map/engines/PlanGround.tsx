@@ -1,6 +1,7 @@
 import {
   type Bounds,
   groundsOf,
+  metresPerPixel,
   type Outline,
   pixelOf,
   type Viewport,
@@ -8,13 +9,23 @@ import {
 } from "@antique-show/shared/clusters";
 import type { Point } from "@antique-show/types";
 import { useId } from "react";
-import Svg, { Circle, Defs, Pattern, Polygon, Polyline, Rect } from "react-native-svg";
+import Svg, { Circle, Defs, Path, Pattern, Polygon, Polyline, Rect } from "react-native-svg";
 
 import { useColours } from "@/design-system";
 
 import { useGuide } from "../../catalogue/useGuide";
 import { type EngineProps, ROUTE_WIDTH } from "./engine";
-import { DOT_OPACITY, DOT_PITCH, DOT_RADIUS, groundColours, SITE_EDGE_OPACITY } from "./ground";
+import {
+  BOOTH_OPACITY,
+  BOOTH_RADIUS_M,
+  BOOTHS_FROM_ZOOM,
+  BOOTHS_GROW_TO_ZOOM,
+  DOT_OPACITY,
+  DOT_PITCH,
+  DOT_RADIUS,
+  groundColours,
+  SITE_EDGE_OPACITY,
+} from "./ground";
 
 interface PlanGroundProps extends Pick<EngineProps, "route"> {
   viewport: Viewport;
@@ -29,10 +40,19 @@ export function PlanGround({ viewport, route }: PlanGroundProps) {
   const ground = groundColours(colours);
   const dotsId = useId();
   const visible = visibleBounds(viewport);
-  const grounds = groundsOf(guide).filter(({ surroundings }) => meet(surroundings.bounds, visible));
+  const grounds = groundsOf(guide).filter(({ outskirts }) => meet(outskirts.bounds, visible));
   const trace = (points: readonly Point[]) =>
     points.map((point) => pixelOf(point, viewport)).flatMap(({ x, y }) => [x, y]);
   const around = ({ ring }: Outline) => trace(ring);
+  const boothRadius =
+    BOOTH_RADIUS_M /
+    metresPerPixel({ ...viewport, zoom: Math.min(viewport.zoom, BOOTHS_GROW_TO_ZOOM) });
+  // One path of round dots, since a view for each booth would slow the drag.
+  const booths = grounds
+    .filter(({ site }) => viewport.zoom >= BOOTHS_FROM_ZOOM && meet(site.bounds, visible))
+    .flatMap(({ venueId }) => guide.vendorsAt(venueId))
+    .map((booth) => `M${trace([booth]).join(" ")}h0.01`)
+    .join("");
   const origin = pixelOf(guide.centre, viewport);
 
   return (
@@ -54,6 +74,9 @@ export function PlanGround({ viewport, route }: PlanGroundProps) {
           />
         </Pattern>
       </Defs>
+      {grounds.map(({ venueId, outskirts }) => (
+        <Polygon key={venueId} points={around(outskirts)} fill={ground.outskirts} />
+      ))}
       {grounds.map(({ venueId, surroundings }) => (
         <Polygon key={venueId} points={around(surroundings)} fill={ground.surroundings} />
       ))}
@@ -67,6 +90,15 @@ export function PlanGround({ viewport, route }: PlanGroundProps) {
           strokeOpacity={SITE_EDGE_OPACITY}
         />
       ))}
+      {booths !== "" && (
+        <Path
+          d={booths}
+          stroke={ground.booths}
+          strokeOpacity={BOOTH_OPACITY}
+          strokeWidth={2 * boothRadius}
+          strokeLinecap="round"
+        />
+      )}
       {route && (
         <Polyline
           testID="route-line"

@@ -10,15 +10,12 @@ import { strings } from "../../strings";
 import { type EngineProps, FLIGHT_MS, pressHandlerOf } from "../engine";
 import { PlanMap } from "../PlanMap";
 import { LibreMarker } from "./LibreMarker";
-import { DOTS_IMAGE, DOTS_PIXEL_RATIO, drawDots, toLngLat } from "./style";
+import { DOTS_IMAGE, DOTS_PIXEL_RATIO, drawDots, toLngLat, ZOOM_OFFSET } from "./style";
 import { useMapStyle } from "./useMapStyle";
 
 // The bundler cannot see the worker, so the build copies it. Started now, it needs no signal later.
 setWorkerUrl("/maplibre/maplibre-gl-worker.mjs");
 prewarm();
-
-/** MapLibre's world is twice as wide as the phones' at the same zoom. */
-const ZOOM_OFFSET = 1;
 
 const toLibre = ({ centre, zoom }: Camera) => ({
   center: toLngLat(centre),
@@ -51,10 +48,10 @@ export function LibreMap(props: EngineProps) {
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
     created.addControl(new AttributionControl({ compact: false }), "bottom-left");
-    created.setMissingStyleImageResolver((id) => {
-      const dots = id === DOTS_IMAGE && drawDots(colours);
-      if (dots) {
-        created.addImage(id, dots, { pixelRatio: DOTS_PIXEL_RATIO });
+    created.on("style.load", () => {
+      const dots = drawDots(colours);
+      if (dots && !created.hasImage(DOTS_IMAGE)) {
+        created.addImage(DOTS_IMAGE, dots, { pixelRatio: DOTS_PIXEL_RATIO });
       }
     });
     created.on("move", ({ originalEvent }) => {

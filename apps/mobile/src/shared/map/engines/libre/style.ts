@@ -1,4 +1,11 @@
-import type { Grounds, Outline } from "@antique-show/shared/clusters";
+import {
+  type Grounds,
+  groundsOf,
+  MAX_ZOOM,
+  metresPerPixel,
+  type Outline,
+} from "@antique-show/shared/clusters";
+import type { Guide } from "@antique-show/shared/guide";
 import type { Point } from "@antique-show/types";
 import type {
   GeoJSONSourceSpecification,
@@ -9,8 +16,20 @@ import type {
 import type { Colours } from "@/design-system";
 
 import { type EngineProps, ROUTE_WIDTH } from "../engine";
-import { DOT_OPACITY, DOT_PITCH, DOT_RADIUS, groundColours, SITE_EDGE_OPACITY } from "../ground";
+import {
+  BOOTH_OPACITY,
+  BOOTH_RADIUS_M,
+  BOOTHS_FROM_ZOOM,
+  BOOTHS_GROW_TO_ZOOM,
+  DOT_OPACITY,
+  DOT_PITCH,
+  DOT_RADIUS,
+  groundColours,
+  SITE_EDGE_OPACITY,
+} from "../ground";
 
+/** MapLibre's world is twice as wide as the phones' at the same zoom. */
+export const ZOOM_OFFSET = 1;
 export const DOTS_IMAGE = "show-dots";
 export const DOTS_PIXEL_RATIO = 2;
 
@@ -29,7 +48,12 @@ export function drawDots(colours: Colours): ImageData | undefined {
   return pen?.getImageData(0, 0, side, side);
 }
 
-export function plainStyle(grounds: readonly Grounds[], colours: Colours): StyleSpecification {
+export function plainStyle(guide: Guide, colours: Colours): StyleSpecification {
+  const grounds = groundsOf(guide);
+  const boothRadiusAt = (zoom: number): [number, number] => [
+    zoom - ZOOM_OFFSET,
+    BOOTH_RADIUS_M / metresPerPixel({ centre: guide.centre, zoom }),
+  ];
   const ground = groundColours(colours);
   const source = (outlineOf: (venue: Grounds) => Outline): GeoJSONSourceSpecification => ({
     type: "geojson",
@@ -47,9 +71,21 @@ export function plainStyle(grounds: readonly Grounds[], colours: Colours): Style
     sources: {
       surroundings: source(({ surroundings }) => surroundings),
       sites: source(({ site }) => site),
+      outskirts: source(({ outskirts }) => outskirts),
+      booths: {
+        type: "geojson",
+        maxzoom: MAX_ZOOM - ZOOM_OFFSET,
+        data: { type: "MultiPoint", coordinates: guide.vendors.map(toLngLat) },
+      },
     },
     layers: [
       { id: "land", type: "background", paint: { "background-color": ground.land } },
+      {
+        id: "outskirts",
+        type: "fill",
+        source: "outskirts",
+        paint: { "fill-color": ground.outskirts },
+      },
       {
         id: "surroundings",
         type: "fill",
@@ -63,6 +99,23 @@ export function plainStyle(grounds: readonly Grounds[], colours: Colours): Style
         type: "line",
         source: "sites",
         paint: { "line-color": ["get", "ink"], "line-opacity": SITE_EDGE_OPACITY },
+      },
+      {
+        id: "booths",
+        type: "circle",
+        source: "booths",
+        minzoom: BOOTHS_FROM_ZOOM - ZOOM_OFFSET,
+        paint: {
+          "circle-color": ground.booths,
+          "circle-opacity": BOOTH_OPACITY,
+          "circle-radius": [
+            "interpolate",
+            ["exponential", 2],
+            ["zoom"],
+            ...boothRadiusAt(BOOTHS_FROM_ZOOM),
+            ...boothRadiusAt(BOOTHS_GROW_TO_ZOOM),
+          ],
+        },
       },
     ],
   };

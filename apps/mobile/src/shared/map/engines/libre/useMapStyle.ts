@@ -1,4 +1,3 @@
-import { groundsOf } from "@antique-show/shared/clusters";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { StyleSpecification } from "maplibre-gl";
 import { useMemo } from "react";
@@ -23,7 +22,7 @@ async function fetchStyle(url: string): Promise<StyleSpecification> {
 export function useMapStyle(route: EngineProps["route"]): StyleSpecification {
   const colours = useColours();
   const guide = useGuide();
-  const plain = useMemo(() => plainStyle(groundsOf(guide), colours), [guide, colours]);
+  const plain = useMemo(() => plainStyle(guide, colours), [guide, colours]);
   const base =
     useQuery({
       queryKey: ["mapStyle"],
