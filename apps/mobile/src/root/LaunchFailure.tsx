@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import type { FallbackProps } from "react-error-boundary";
 
 import { Button, EmptyState, Screen, ScreenScroll } from "@/design-system";
@@ -10,14 +11,15 @@ const KNOWN_CAUSES = [
   { sign: /navigator\.storage not available/, words: strings.insecure },
 ];
 
-export function LaunchFailure({ error, resetErrorBoundary }: FallbackProps) {
+/** Retrying restarts the app, because the web's database engine never recovers from a failed open. */
+export function LaunchFailure({ error }: FallbackProps) {
   const words =
     KNOWN_CAUSES.find(({ sign }) => sign.test(String(error)))?.words ?? strings.launchFailed;
   return (
     <Screen>
       <ScreenScroll>
         <EmptyState icon="alert-circle-outline" {...words}>
-          <Button label={strings.retry} onPress={() => resetErrorBoundary()} />
+          <Button label={strings.retry} onPress={() => void reloadAppAsync()} />
         </EmptyState>
       </ScreenScroll>
     </Screen>
