@@ -19,11 +19,21 @@ interface ListingRowProps extends PropsWithChildren {
   /** Goes beside the price. */
   status?: ReactNode;
   pictureSize?: number;
+  /** Shows this picture in place of the listing's first. */
+  photoUrl?: string;
   testID?: string;
 }
 
 /** A card that opens a listing and hearts it. Its children run under it at full width. */
-export function ListingRow({ id, lead, status, pictureSize, testID, children }: ListingRowProps) {
+export function ListingRow({
+  id,
+  lead,
+  status,
+  pictureSize,
+  photoUrl,
+  testID,
+  children,
+}: ListingRowProps) {
   const guide = useGuide();
   const open = useOpenListing();
   const isCramped = useIsCramped();
@@ -43,7 +53,7 @@ export function ListingRow({ id, lead, status, pictureSize, testID, children }: 
     <Card flush testID={testID}>
       <Touchable style={styles.body} onPress={() => open(listing)}>
         <View style={[styles.summary, !isCramped && styles.sideBySide]}>
-          <Picture listing={listing} size={pictureSize ?? (vendor ? 80 : 56)} />
+          <Picture listing={listing} photoUrl={photoUrl} size={pictureSize ?? (vendor ? 80 : 56)} />
           <View style={[styles.words, !isCramped && styles.beside]}>
             <View style={[styles.words, !isCramped && styles.clearOfHeart]}>
               {lead}
