@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   plugins: [
     // Config mods run last to first, so this one must precede expo-notifications.
     "./plugins/withoutPush",
+    "./plugins/withoutBackgroundFetch",
     "./plugins/withoutBackup",
     [
       "expo-location",

@@ -18,7 +18,9 @@ export const strings = {
   obstacles: {
     notifications: "Alerts are off because notifications are not allowed.",
     servicesOff: "Alerts are off because location is switched off on this device.",
-    location: "Alerts are off because location is not allowed.",
+    location:
+      "Alerts are off because location is not allowed. " +
+      "Switch them on again to be asked, or allow it in Settings.",
     precise: "Alerts are off because your location is only approximate. Turn on precise location.",
     always:
       "Alerts are off because they need location while the app is closed. " +
