@@ -2,7 +2,7 @@ const NUMBER_WIDTH = 8;
 const AFTER_EVERY_BOOTH = "\uffff";
 
 /** Text that sorts as booths are walked: A2 before A10, "a-3" as "A3", and no booth last. */
-export function boothSortKey(booth: string | null): string {
+function boothSortKey(booth: string | null): string {
   const key = (booth ?? "")
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"))

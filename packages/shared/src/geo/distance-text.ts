@@ -26,13 +26,13 @@ function measure(metres: number, units: Units) {
   if (rounded < SHORT_UNIT_LIMIT) {
     return { figure: String(rounded), unit: short };
   }
-  const tenths = roundTo(0.1, metres / long.metres);
-  const figure =
-    tenths < 10 ? tenths.toFixed(1) : tenths.toFixed(0).replace(/\B(?=(\d{3})+$)/g, ",");
-  return { figure, unit: long };
+  const amount = roundTo(0.01, metres / long.metres);
+  // A tenth of a mile is a two-minute walk, too coarse to show progress within the first mile.
+  const decimals = amount < 1 ? 2 : roundTo(0.1, amount) < 10 ? 1 : 0;
+  return { figure: amount.toFixed(decimals).replace(/\B(?=(\d{3})+$)/g, ","), unit: long };
 }
 
-/** "45 m", "1.2 km", "150 ft" or "0.8 mi". */
+/** "45 m", "1.2 km", "150 ft" or "0.85 mi". */
 export function formatDistance(metres: number, units: Units): string {
   const { figure, unit } = measure(metres, units);
   return `${figure} ${unit.symbol}`;

@@ -40,8 +40,8 @@ it.each([
   [12, "10 m", "40 ft"],
   [43, "45 m", "140 ft"],
   [144, "140 m", "480 ft"],
-  [304, "300 m", "0.2 mi"],
-  [996, "1.0 km", "0.6 mi"],
+  [304, "300 m", "0.19 mi"],
+  [996, "1.0 km", "0.62 mi"],
   [9960, "10 km", "6.2 mi"],
   [2_500_000, "2,500 km", "1,553 mi"],
 ])("writes %d m as %s or %s", (metres, metric, imperial) => {
@@ -49,7 +49,7 @@ it.each([
 });
 
 it("spells out units for screen readers", () => {
-  expect([speakDistance(43, "km"), speakDistance(900, "mi")]).toEqual(["45 metres", "0.6 miles"]);
+  expect([speakDistance(43, "km"), speakDistance(900, "mi")]).toEqual(["45 metres", "0.56 miles"]);
 });
 
 it("never promises a walk of no minutes", () => {

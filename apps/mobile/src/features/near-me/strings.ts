@@ -4,7 +4,7 @@ export const strings = {
   title: "Near Me",
   plan: "Plan from a venue",
   planShort: "Plan",
-  changeStart: "Change venue",
+  changeStart: "Change",
   myLocation: "Use my location",
   whereabouts: {
     at: (venue: string) => `At ${venue}`,
@@ -38,6 +38,7 @@ export const strings = {
     message: "Run a Style match, and this list will show who has pieces that go with it.",
     confirm: "Style match",
   },
+  nearestOfKind: "The closest one, in a straight line",
   noneListed: "None listed",
   showOnMap: "Show on map",
   saveSpot: "Save spot",

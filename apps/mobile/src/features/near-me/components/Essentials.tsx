@@ -80,6 +80,7 @@ export const Essentials = memo(function Essentials({ origin }: EssentialsProps) 
       {openedPlace && (
         <PlacePanel
           title={openedPlace.name ?? sharedStrings.essentialKinds[openedPlace.kind]}
+          note={strings.nearestOfKind}
           words={wordsTo(openedPlace)}
         >
           <Button

@@ -8,7 +8,7 @@ import { Signpost } from "./Signpost";
 
 interface PlacePanelProps extends PropsWithChildren {
   title: string;
-  note?: string;
+  note: string;
   words: LegWords;
 }
 
@@ -19,7 +19,7 @@ export function PlacePanel({ title, note, words, children }: PlacePanelProps) {
       <Row
         accessible
         role="group"
-        aria-label={[title, words.spoken, note].filter(Boolean).join(", ")}
+        aria-label={`${title}, ${words.spoken}, ${note}`}
         wrap
         gap="md"
         style={styles.top}
@@ -27,7 +27,7 @@ export function PlacePanel({ title, note, words, children }: PlacePanelProps) {
         <Signpost words={words} />
         <View style={styles.words}>
           <Text variant="subheading">{title}</Text>
-          {note && <Text ink="soft">{note}</Text>}
+          <Text ink="soft">{note}</Text>
         </View>
       </Row>
       {children}
