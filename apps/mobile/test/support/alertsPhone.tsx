@@ -1,5 +1,5 @@
-import { aCatalogue, anItem, at, aVendor } from "@antique-show/testing";
 import { createGuide } from "@antique-show/shared/guide";
+import { aCatalogue, anItem, at, aVendor } from "@antique-show/testing";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 

@@ -11,7 +11,7 @@ jest.mock("expo-network", () => ({
 }));
 
 test("loading the entry file defines the task that is started, before anything mounts", async () => {
-  require("../../../../index");
+  jest.requireActual("../../../../index");
   const defined = [...os.definitions.keys()];
 
   os.allowed.location = "granted";
