@@ -106,7 +106,7 @@ test("goes from an outfit photo to a planned visit, and keeps no image", async (
     .click();
   await button(page, "Close").click();
   await openTab(page, "Saved");
-  await expect(page.getByText(/Must-visit/).first()).toBeVisible();
+  await expect(page.getByText(/^0 of \d visited$/)).toBeVisible();
 });
 
 test("uploads an upright JPEG of 1024 px and 150 kB at most, with no metadata", async ({

@@ -12,12 +12,20 @@ const STRONG_MASK = ~(colourMask(NEUTRALS) | METAL_MASK);
 /** These stay in the list, but nothing tells us that the outfit has a collar and cuffs. */
 const NEED_A_SHIRT: readonly Kind[] = ["tie", "tie clip", "cravat", "cufflinks"];
 const FEWEST_PIECES = 2;
-const SCORE_PER_KM = 0.01;
+/** What a look gains or loses, beside the scores of its pieces. */
+const POINTS = {
+  piece: 1000,
+  shut: -100,
+  venue: -10,
+  otherColour: -4,
+  newStrongColour: -3,
+  km: -0.01,
+};
 const FAR_KM = 20;
 
 interface Option {
   match: Match;
-  /** Whether it has any colour that the query asks for. */
+  /** Whether its main colour is one that the query asks for. */
   echoes: boolean;
   /** Its strong colours that the outfit did not ask for. */
   accents: number;
@@ -56,13 +64,15 @@ export function venueIdsOf(ensemble: Ensemble): string[] {
   return [...new Set(ensemble.map(({ match }) => match.vendor.venueId))];
 }
 
-/** Wholeness counts most, then open booths, few venues, her colours, and the score less the trip. */
 function meritOf(ensemble: Ensemble, { surroundings }: Search): number {
-  let sum = -10 * venueIdsOf(ensemble).length;
-  for (const { match, echoes } of ensemble) {
+  let sum = POINTS.venue * venueIdsOf(ensemble).length;
+  for (const { match, echoes, accents } of ensemble) {
     const isShut = surroundings?.isOpen(match.vendor) === false;
     const km = Math.min(FAR_KM, (surroundings?.metresTo?.(match.vendor) ?? 0) / 1000);
-    sum += 1000 - (isShut ? 100 : 0) - (echoes ? 0 : 4) + match.score - km * SCORE_PER_KM;
+    sum += POINTS.piece + match.score + POINTS.km * km;
+    sum += isShut ? POINTS.shut : 0;
+    sum += echoes ? 0 : POINTS.otherColour;
+    sum += accents === 0 ? 0 : POINTS.newStrongColour;
   }
   return sum;
 }
@@ -79,7 +89,8 @@ function optionsFor(guide: Guide, search: Search, category: Category): Option[] 
         agree(colours & STRONG_MASK, wanted & STRONG_MASK) &&
         !NEED_A_SHIRT.some((kind) => kind === match.tags.kind);
       const accents = colours & STRONG_MASK & ~wanted;
-      return suits ? { match, echoes: (colours & wanted) !== 0, accents } : [];
+      const echoes = (colourMask(match.tags.colours.slice(0, 1)) & wanted) !== 0;
+      return suits ? { match, echoes, accents } : [];
     })
     .sort((a, b) => Number(b.echoes) - Number(a.echoes));
 }

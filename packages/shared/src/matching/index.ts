@@ -1,4 +1,5 @@
 export * from "./count.ts";
+export * from "./cover.ts";
 export * from "./ensemble.ts";
 export * from "./loosen.ts";
 export { CATEGORIES_OF_MODE, rankMatches } from "./rank.ts";

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { createGuide } from "../guide/index.ts";
 import { reviseLook } from "../pairing/index.ts";
-import { looseningsFor, percentOf, rankMatches, reasonFor, strengthOf } from "./index.ts";
+import { coverOf, looseningsFor, percentOf, rankMatches, reasonFor, strengthOf } from "./index.ts";
 
 const seen = { style: ["western"], colours: ["black"], materials: [], categories: ["tables"] };
 const lookOf = (mode, choices = {}) => reviseLook({ mode }, { seen, choices });
@@ -35,6 +35,13 @@ describe("a reason", () => {
       "Western, like your outfit; sells jewellery and scarves"
     );
   });
+});
+
+it("pictures a vendor by a piece of the kind that she seeks", () => {
+  const look = lookOf("style");
+  const items = ["jacket", "scarf"].map((id) => ({ id, tags: [id], colours: [], photoUrl: id }));
+  const guide = guideOf(items, { categories: ["clothing", "scarves"] });
+  expect(coverOf(guide, rankMatches(guide, look)[0], look)).toBe("scarf");
 });
 
 it.each([

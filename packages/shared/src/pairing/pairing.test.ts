@@ -21,10 +21,10 @@ describe("an outfit's query", () => {
     });
   });
 
-  it("takes the second style seen unless it is a dress code at odds with the first", () => {
+  it("takes the second style seen only when it suits the first", () => {
     const stylesFor = (style) => queryFor("style", { ...outfit, style }).style;
-    expect(stylesFor(["casual", "gothic"])).toEqual(["casual", "gothic"]);
-    expect(stylesFor(["casual", "formal"])).toEqual(["casual", "retro"]);
+    expect(stylesFor(["casual", "western"])).toEqual(["casual", "western"]);
+    expect(stylesFor(["casual", "formal"])).toEqual(["casual", "mid-century"]);
   });
 
   it("follows her choices", () => {

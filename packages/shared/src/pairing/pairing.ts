@@ -8,7 +8,6 @@ import {
 } from "@antique-show/types";
 
 import {
-  DRESS_CODES,
   FOR_ANY_ROOM,
   FOR_COLOUR,
   MATERIALS_FOR_CLOTH,
@@ -39,12 +38,11 @@ export function isMetal(colour: Colour): colour is Metal {
   return colour === "gold" || colour === "silver";
 }
 
-/** The occasion decides, else a second style that the photo shows, else the table. */
+/** The occasion decides, else the photo's second style if it suits the first, else the table. */
 function vintageStyleFor([look, runnerUp]: readonly Style[], occasion?: Occasion) {
   const suited: readonly Style[] = look ? STYLES_FOR_LOOK[look] : [];
   if (!occasion) {
-    const isUseful = runnerUp && (suited.includes(runnerUp) || !DRESS_CODES.includes(runnerUp));
-    return isUseful ? runnerUp : suited[0];
+    return suited.find((style) => style === runnerUp) ?? suited[0];
   }
   const fitting = STYLES_FOR_OCCASION[occasion];
   return suited.find((style) => fitting.includes(style)) ?? fitting.find((style) => style !== look);

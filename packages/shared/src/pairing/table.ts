@@ -6,18 +6,21 @@ export const OCCASIONS = ["day", "work", "party", "wedding"] as const;
 export type Metal = (typeof METALS)[number];
 export type Occasion = (typeof OCCASIONS)[number];
 
-/** For each look, the styles of vintage piece that suit it, best first. */
+/**
+ * For each look, the styles of vintage piece that suit it, best first. A complement is better than
+ * a twin: dealers tag twins together, and those pieces then top the list whatever their colour.
+ */
 export const STYLES_FOR_LOOK: Record<Style, readonly [Style, ...Style[]]> = {
-  casual: ["retro", "bohemian", "western", "minimalist", "glam", "romantic"],
-  formal: ["art-deco", "classic", "glam", "victorian", "minimalist"],
-  classic: ["mid-century", "formal", "art-deco", "victorian", "minimalist"],
-  glam: ["art-deco", "formal", "retro", "classic"],
-  minimalist: ["mid-century", "classic", "art-deco", "casual"],
-  romantic: ["victorian", "art-nouveau", "french", "classic", "art-deco"],
-  bohemian: ["folk", "western", "art-nouveau", "retro"],
-  western: ["bohemian", "rustic", "folk", "classic", "glam", "victorian"],
-  retro: ["mid-century", "glam", "classic", "romantic"],
-  gothic: ["victorian", "art-nouveau", "art-deco", "minimalist"],
+  casual: ["mid-century", "folk", "romantic", "western"],
+  formal: ["art-deco", "victorian", "classic"],
+  classic: ["mid-century", "french"],
+  glam: ["french", "art-deco", "victorian"],
+  minimalist: ["art-deco", "retro"],
+  romantic: ["art-nouveau", "folk", "victorian"],
+  bohemian: ["western", "folk"],
+  western: ["bohemian", "rustic", "folk"],
+  retro: ["mid-century", "romantic"],
+  gothic: ["art-nouveau", "art-deco", "victorian"],
   victorian: ["romantic", "gothic", "art-nouveau", "classic"],
   "art-deco": ["glam", "formal", "classic", "retro"],
   "art-nouveau": ["romantic", "victorian", "bohemian", "art-deco"],
@@ -30,9 +33,6 @@ export const STYLES_FOR_LOOK: Record<Style, readonly [Style, ...Style[]]> = {
   rustic: ["western", "folk", "bohemian"],
   industrial: ["minimalist", "mid-century", "gothic", "art-deco"],
 };
-
-/** These say how dressed up an outfit is, and little about which pieces suit it. */
-export const DRESS_CODES: readonly Style[] = ["casual", "formal"];
 
 /** For each occasion, the styles that belong there, best first. */
 export const STYLES_FOR_OCCASION: Record<Occasion, readonly [Style, Style, ...Style[]]> = {

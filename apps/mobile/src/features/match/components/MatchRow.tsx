@@ -16,17 +16,20 @@ interface MatchRowProps {
   id: string;
   score: number;
   reason: string;
+  photoUrl: string | undefined;
   venue: Venue;
   metres: number | undefined;
 }
 
-export const MatchRow = memo(function MatchRow({ id, score, reason, ...journey }: MatchRowProps) {
+export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
+  const { id, score, reason, photoUrl, ...journey } = props;
   const styles = useStyles();
   const { width } = useWindowDimensions();
   return (
     <ListingRow
       id={id}
       testID={`result-${id}`}
+      photoUrl={photoUrl}
       pictureSize={width < WIDE_FROM ? PICTURE_SIZES.narrow : PICTURE_SIZES.wide}
       lead={
         <Row wrap>

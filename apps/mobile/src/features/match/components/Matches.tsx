@@ -1,4 +1,10 @@
-import { ensembleFor, openingFilters, rankMatches, reasonFor } from "@antique-show/shared/matching";
+import {
+  coverOf,
+  ensembleFor,
+  openingFilters,
+  rankMatches,
+  reasonFor,
+} from "@antique-show/shared/matching";
 import type { Revision } from "@antique-show/shared/pairing";
 import { useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
@@ -84,6 +90,7 @@ export function Matches({ open, onRetake }: MatchesProps) {
             id={match.id}
             score={match.score}
             reason={reasonFor(match, look)}
+            photoUrl={coverOf(guide, match, look)}
             venue={guide.venueOf(match.vendor)}
             metres={surroundings.metresTo?.(match.vendor)}
           />
