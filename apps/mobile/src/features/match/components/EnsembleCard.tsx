@@ -6,7 +6,7 @@ import {
   venueIdsOf,
 } from "@antique-show/shared/matching";
 import { formatMoney } from "@antique-show/shared/money";
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Card, Row, showToast, space, Text, useIsCramped } from "@/design-system";
@@ -42,8 +42,9 @@ export function EnsembleCard({ suggested, surroundings }: EnsembleCardProps) {
   const [swapped, setSwapped] = useState<Ensemble>();
   const ensemble = swapped ?? suggested;
   const vendors = ensemble.map(({ match }) => match.vendor);
-  const venues = venueIdsOf(ensemble).flatMap((id) => guide.venueById.get(id) ?? []);
-  const onlyStop = venues.length === 1 ? vendors[0] : undefined;
+  const stops = venueIdsOf(ensemble).flatMap(
+    (id) => vendors.find(({ venueId }) => venueId === id) ?? []
+  );
 
   const addToMustVisit = useAddToMustVisit();
   const isPlanned = useStored(mustVisitsQuery, (planned) =>
@@ -77,10 +78,14 @@ export function EnsembleCard({ suggested, surroundings }: EnsembleCardProps) {
       </View>
       <View style={[styles.pieces, !isCramped && styles.footer]}>
         <View style={[styles.where, !isCramped && styles.column]}>
-          <Text variant="caption">{words.at(venues.map(({ name }) => name))}</Text>
-          {onlyStop && (
-            <Journey venue={guide.venueOf(onlyStop)} metres={surroundings.metresTo?.(onlyStop)} />
-          )}
+          {stops.map((stop) => (
+            <Fragment key={stop.venueId}>
+              <Text variant="caption">
+                {(stops.length === 1 ? words.allAt : words.at)(guide.venueOf(stop).name)}
+              </Text>
+              <Journey venue={guide.venueOf(stop)} metres={surroundings.metresTo?.(stop)} />
+            </Fragment>
+          ))}
         </View>
         <Button
           size="small"
