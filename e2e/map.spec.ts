@@ -116,7 +116,7 @@ test("the wheel splits clusters, and Navigate re-aims a map that is already open
   await libraryDrawn(page);
   const pin = page.getByTestId(`pin-${venue.id}`);
   const label = await pin.getAttribute("aria-label");
-  await pin.hover({ position: { x: 22, y: 22 } });
+  await pin.getByText(/^\d+$/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, -600);
     await expect(pin).not.toHaveAttribute("aria-label", label, { timeout: 500 });
@@ -127,7 +127,7 @@ test("the wheel splits clusters, and Navigate re-aims a map that is already open
   await button(page, "Sort by distance").click();
   await page.getByTestId(`venue-${venue.id}`).getByText(venue.name).click();
   await button(page, "Navigate").click();
-  await expect(page.getByTestId("route")).toContainText("0.2 mi · N 0°");
+  await expect(page.getByTestId("route")).toContainText("0.25 mi · N 0°");
   await expect(page.getByTestId("pin-target")).toBeInViewport({ ratio: 1 });
   await expect.poll(() => isRouteDrawn(page, page.getByTestId("pin-target"))).toBe(true);
 });

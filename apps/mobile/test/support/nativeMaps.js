@@ -2,15 +2,17 @@ const { createElement, useEffect, useImperativeHandle } = require("react");
 const { View } = require("react-native");
 
 /** What the app has asked of the provider's map. */
-const provider = { mounts: 0, region: undefined, markerRenders: [] };
+const provider = { getsReady: true, mounts: 0, region: undefined, markerRenders: [] };
 
 function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ animateToRegion: (region) => (provider.region = region) }));
   useEffect(() => {
     provider.mounts++;
-    props.onMapReady();
+    if (provider.getsReady) {
+      props.onMapReady();
+    }
   }, []);
-  return createElement(View, props);
+  return createElement(View, props, provider.getsReady && props.children);
 }
 
 function Marker({ ref, ...props }) {

@@ -76,18 +76,22 @@ describe("clusters", () => {
     const metres = fc.integer({ min: -300, max: 300 });
     const spots = fc.array(fc.tuple(metres, metres), { maxLength: 150, size: "max" });
     fc.assert(
-      fc.property(spots, fc.integer({ min: 2, max: MAX_ZOOM }), (booths, zoom) => {
-        const viewport = view(zoom);
-        const pins = pinsOf(showOf(booths))(viewport, 6000 / 2 ** (MAX_ZOOM - zoom));
-        const ids = pins.flatMap(({ places }) => places.map(({ id }) => id));
-        expect(new Set(ids).size).toBe(booths.length + 1);
-        expect(ids).toHaveLength(booths.length + 1);
-        const pixels = pins.map((pin) => pixelOf(pin, viewport));
-        const gaps = pixels.flatMap((a, index) =>
-          pixels.slice(0, index).map((b) => Math.hypot(a.x - b.x, a.y - b.y))
-        );
-        expect(Math.min(...gaps)).toBeGreaterThan(CLUSTER_RADIUS - 1);
-      })
+      fc.property(
+        spots,
+        fc.integer({ min: 4, max: 2 * MAX_ZOOM }).map((halves) => halves / 2),
+        (booths, zoom) => {
+          const viewport = view(zoom);
+          const pins = pinsOf(showOf(booths))(viewport, 6000 / 2 ** (MAX_ZOOM - zoom));
+          const ids = pins.flatMap(({ places }) => places.map(({ id }) => id));
+          expect(new Set(ids).size).toBe(booths.length + 1);
+          expect(ids).toHaveLength(booths.length + 1);
+          const pixels = pins.map((pin) => pixelOf(pin, viewport));
+          const gaps = pixels.flatMap((a, index) =>
+            pixels.slice(0, index).map((b) => Math.hypot(a.x - b.x, a.y - b.y))
+          );
+          expect(Math.min(...gaps)).toBeGreaterThan(CLUSTER_RADIUS - 1);
+        }
+      )
     );
   });
 
@@ -100,7 +104,7 @@ describe("clusters", () => {
     );
     const [pin] = findPins(view(12));
     expect(pin).toMatchObject({ ...at(0, 0), counts: { shopping: 1, vendor: 2 } });
-    expect(findPins(view(splitZoom(pin) - 1))).toHaveLength(1);
+    expect(findPins(view(splitZoom(pin) - 0.5))).toHaveLength(1);
     expect(findPins(view(splitZoom(pin) - 0.01))).toHaveLength(2);
   });
 

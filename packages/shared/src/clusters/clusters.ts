@@ -9,6 +9,8 @@ import { contains, metresPerPixel, type Viewport, visibleBounds, WORLD_SIZE } fr
 export const CLUSTER_RADIUS = 56;
 /** A phone's map comes to rest a hair short of the zoom that it was sent to. */
 const ZOOM_SLACK = 0.1;
+/** Half a zoom. Whole ones would leave pins up to twice as far apart as they need be. */
+export const LEVEL_STEP = 0.5;
 
 /** One place, or a cluster of those that are too close to tell apart at this zoom. */
 export interface Pin extends Point {
@@ -22,7 +24,7 @@ export interface Pin extends Point {
 export type PinFinder = (viewport: Viewport, margin?: number) => Pin[];
 
 export function clusterLevel(zoom: number): number {
-  return Math.floor(zoom + ZOOM_SLACK);
+  return Math.floor((zoom + ZOOM_SLACK) / LEVEL_STEP) * LEVEL_STEP;
 }
 
 export function pinOf(lead: Place, places: readonly Place[] = [lead]): Pin {
@@ -40,11 +42,12 @@ type Leaf = PointFeature<{ place: Place; order: number }>;
  * radius. A pin stands there, since pins at the centroids can overlap.
  */
 function clusterAt(leaves: Leaf[], level: number) {
+  const zoom = Math.floor(level);
   const tree = new Supercluster<Leaf["properties"], object>({
-    minZoom: level,
-    maxZoom: level,
+    minZoom: zoom,
+    maxZoom: zoom,
     extent: WORLD_SIZE,
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** (level - zoom),
   }).load(leaves);
   const pins = new Map<number, Pin>();
 
@@ -61,7 +64,7 @@ function clusterAt(leaves: Leaf[], level: number) {
 
   return (box: [number, number, number, number]) =>
     tree
-      .getClusters(box, level)
+      .getClusters(box, zoom)
       .map(({ properties }) =>
         "place" in properties
           ? pinOf(properties.place)
@@ -94,5 +97,6 @@ export function indexPins(places: readonly Place[]): PinFinder {
 /** The least zoom at which a pin's places come apart. Infinity when they share one point. */
 export function splitZoom({ lead, places }: Pin): number {
   const reach = places.reduce((most, place) => Math.max(most, distanceBetween(lead, place)), 0);
-  return Math.ceil(Math.log2((CLUSTER_RADIUS * metresPerPixel({ centre: lead, zoom: 0 })) / reach));
+  const zoom = Math.log2((CLUSTER_RADIUS * metresPerPixel({ centre: lead, zoom: 0 })) / reach);
+  return Math.ceil(zoom / LEVEL_STEP) * LEVEL_STEP;
 }

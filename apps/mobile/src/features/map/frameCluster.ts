@@ -2,6 +2,7 @@ import {
   cameraFor,
   clusterLevel,
   type Framing,
+  LEVEL_STEP,
   type Pin,
   splitZoom,
   type Viewport,
@@ -12,7 +13,7 @@ import { mapLimits } from "@/shared/map/MapView";
 /** A view in which the pin comes apart, or undefined when this map cannot go that close. */
 export function frameCluster(pin: Pin, viewport: Viewport): Framing | undefined {
   const { closestZoom } = mapLimits;
-  const needed = Math.max(splitZoom(pin), clusterLevel(viewport.zoom) + 1);
+  const needed = Math.max(splitZoom(pin), clusterLevel(viewport.zoom) + LEVEL_STEP);
   if (needed > closestZoom) {
     return undefined;
   }

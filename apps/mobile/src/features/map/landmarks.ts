@@ -20,11 +20,18 @@ function mark(id: string, { lat, lon }: Point, label: string, look: MarkerLook):
   return { id, lat, lon, label, look };
 }
 
-/** The markers that no chip hides and no cluster swallows. */
-export function landmarkMarkers({ you, car, target }: Landmarks): MapMarker[] {
+/** Adds the markers that no chip hides and no cluster swallows. The target's flag replaces its pin. */
+export function withLandmarks(
+  markers: readonly MapMarker[],
+  { you, car, target }: Landmarks
+): MapMarker[] {
+  const others = markers.filter(({ id, look }) => look.shape === "cluster" || id !== target?.id);
+  const isOnCluster = others.some(({ lat, lon }) => lat === target?.lat && lon === target.lon);
   return [
+    ...others,
     you && mark("you", you, map.you, { shape: "dot" }),
     car && mark(CAR, car, strings.parkingPin, { shape: "flag", kind: "car" }),
-    target && mark(TARGET, target, labelOf(target), { shape: "flag", kind: target.kind }),
+    target &&
+      mark(TARGET, target, labelOf(target), { shape: "flag", kind: target.kind, isOnCluster }),
   ].filter((marker) => marker != null);
 }

@@ -17,6 +17,8 @@ import { strings } from "./strings";
 const LETTER_WIDTH = 6.8;
 const CAPTION_PADDING = 8;
 const CAPTION_HEIGHT = 28;
+/** The strip at the right that the map's buttons float over. */
+const BUTTONS_WIDTH = 56;
 
 const isVenue = ({ kind }: Place) => VENUE_CATEGORIES.some((category) => category === kind);
 
@@ -57,7 +59,7 @@ export function toMarkers(
     pin,
     caption: captionOf(pin),
   }));
-  const sides = placeCaptions(wishes, TOUCH_TARGET, viewport.width);
+  const sides = placeCaptions(wishes, TOUCH_TARGET, viewport.width - BUTTONS_WIDTH);
 
   return wishes.map(({ pin, caption: wish }, index): MapMarker => {
     const { lead, places, counts } = pin;

@@ -5,6 +5,7 @@ import { TOUCH_TARGET } from "@/design-system";
 
 export const CAPTION_WIDTH = 104;
 const FLAG_HEIGHT = 50;
+const CLEAR_OF_COUNT = 14;
 const DOT_SIZE = 28;
 
 export type MarkerKind = PlaceKind | "car";
@@ -35,7 +36,7 @@ export type MarkerLook =
   | PinLook
   | ClusterLook
   /** Stands above its point, so that what lies there still shows. */
-  | { shape: "flag"; kind: MarkerKind }
+  | { shape: "flag"; kind: MarkerKind; isOnCluster?: boolean }
   | { shape: "dot" };
 
 /** Higher shapes are drawn over lower ones. */
@@ -55,7 +56,8 @@ export function boxOf(look: MarkerLook) {
   }
   const middle = TOUCH_TARGET / 2;
   if (look.shape === "flag") {
-    return { width: TOUCH_TARGET, height: FLAG_HEIGHT, x: middle, y: FLAG_HEIGHT };
+    const height = FLAG_HEIGHT + (look.isOnCluster ? CLEAR_OF_COUNT : 0);
+    return { width: TOUCH_TARGET, height, x: middle, y: height };
   }
   const width = TOUCH_TARGET + (look.caption?.width ?? 0);
   const x = look.caption?.side === "left" ? width - middle : middle;

@@ -83,7 +83,7 @@ describe("routes", () => {
     await press("Essentials");
     await press("Taco cart, Food");
     await press("Navigate");
-    expect(panel().getByText("0.6 mi · E 90°")).toBeVisible();
+    expect(panel().getByText("0.56 mi · E 90°")).toBeVisible();
   });
 
   test("without a position the place shows, and the route comes once it is allowed", async () => {

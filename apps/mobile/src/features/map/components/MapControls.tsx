@@ -8,8 +8,8 @@ import type { MapCamera } from "@/shared/map/useMapCamera";
 
 import { strings } from "../strings";
 
-/** Below this height a column of buttons would cover too much of the map. */
-const SHORT_MAP = 260;
+/** Below this height there is no room for the zoom buttons. */
+const SHORT_MAP = 230;
 
 interface MapControlsProps {
   camera: MapCamera;
@@ -20,25 +20,26 @@ export function MapControls({ camera, onLocate }: MapControlsProps) {
   const styles = useStyles();
   const guide = useGuide();
   const { centre, zoom, height } = camera.viewport;
-  const direction = height < SHORT_MAP && styles.inARow;
   const zoomBy = (step: number) => camera.show({ points: [centre], closestZoom: zoom + step });
   return (
-    <View style={[styles.controls, direction]}>
-      <View style={[styles.group, direction]}>
-        <IconButton
-          icon="plus"
-          label={strings.zoomIn}
-          disabled={zoom >= MAX_ZOOM}
-          onPress={() => zoomBy(1)}
-        />
-        <IconButton
-          icon="minus"
-          label={strings.zoomOut}
-          disabled={zoom <= MIN_ZOOM}
-          onPress={() => zoomBy(-1)}
-        />
-      </View>
-      <View style={[styles.group, direction]}>
+    <View style={styles.controls}>
+      {height >= SHORT_MAP && (
+        <View style={styles.group}>
+          <IconButton
+            icon="plus"
+            label={strings.zoomIn}
+            disabled={zoom >= MAX_ZOOM}
+            onPress={() => zoomBy(1)}
+          />
+          <IconButton
+            icon="minus"
+            label={strings.zoomOut}
+            disabled={zoom <= MIN_ZOOM}
+            onPress={() => zoomBy(-1)}
+          />
+        </View>
+      )}
+      <View style={styles.group}>
         <IconButton
           icon="arrow-expand-all"
           label={strings.wholeShow}
@@ -53,7 +54,7 @@ export function MapControls({ camera, onLocate }: MapControlsProps) {
 const useStyles = themedStyles((colours) => ({
   // High enough to leave the provider's legal link in view.
   controls: { position: "absolute", right: space.md, bottom: space.huge, gap: space.sm },
-  inARow: { flexDirection: "row" },
+
   group: {
     borderRadius: radius.xl,
     borderWidth: 1,

@@ -12,9 +12,9 @@ import { LocationPrompt } from "@/shared/position/LocationPrompt";
 import { useLatestFix, usePosition } from "@/shared/position/usePosition";
 import { useSavedIds } from "@/shared/saved/useSaved";
 
-import { MapHeader } from "../components/MapHeader";
 import { MapControls } from "../components/MapControls";
 import { MapDock } from "../components/MapDock";
+import { MapHeader } from "../components/MapHeader";
 import { MapSheet, type Selection } from "../components/MapSheet";
 import { ParkingButtons } from "../components/ParkingButtons";
 import { RoutePanel } from "../components/RoutePanel";
@@ -25,7 +25,7 @@ import { useLocate } from "../hooks/useLocate";
 import { type Chips, NO_CHIPS, useMapFilter } from "../hooks/useMapFilter";
 import { usePins } from "../hooks/usePins";
 import { useStableHandler } from "../hooks/useStableHandler";
-import { landmarkMarkers, TARGET } from "../landmarks";
+import { TARGET, withLandmarks } from "../landmarks";
 import { strings } from "../strings";
 
 export function MapScreen({ navigation, route: { params } }: ScreenProps<"Map">) {
@@ -81,10 +81,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<"Map">)
     <Screen header={<MapHeader chips={chips} onChange={changeChips} />}>
       <MapView
         camera={camera}
-        markers={[
-          ...markers.filter(({ id, look }) => look.shape === "cluster" || id !== target?.place?.id),
-          ...landmarkMarkers({ you, car: spot, target: target?.place }),
-        ]}
+        markers={withLandmarks(markers, { you, car: spot, target: target?.place })}
         route={route}
         style={styles.map}
         onPressMarker={pressMarker}

@@ -54,7 +54,7 @@ describe("the list", () => {
     phone.location.moveTo(at(0, 100));
     await press("Allow location");
     await waitFor(() => expect(order("venue")).toEqual(["p1", "p4", "p2", "p3"]));
-    expect(within(screen.getByTestId("venue-p2")).getByText("0.5 mi")).toBeVisible();
+    expect(within(screen.getByTestId("venue-p2")).getByText("0.50 mi")).toBeVisible();
     act(() => phone.location.moveTo(at(0, 1900)));
     expect(order("venue")).toEqual(["p3", "p2", "p1", "p4"]);
   });

@@ -8,9 +8,13 @@ import { useColours, useIsDark } from "@/design-system";
 
 import { type EngineProps, FLIGHT_MS, pressHandlerOf, ROUTE_WIDTH } from "./engine";
 import { NativeMarker, toLatLng } from "./NativeMarker";
+import { PlanMap } from "./PlanMap";
 import { useArrivalOrder } from "./useArrivalOrder";
+import { useElapsed } from "./useElapsed";
 
 const ROUTE_KEY = "route";
+/** With no signal the map may never get ready, and until then it draws no marker. */
+const PATIENCE_MS = 2000;
 /** Lets Apple's map come down to booth level. */
 const ZOOM_RANGE = { minCenterCoordinateDistance: 40 };
 /** Google's own shops and cafés would pass for the show's. */
@@ -36,7 +40,8 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
 }
 
 /** Apple's or Google's map. The location dot is a marker, since theirs would prompt for access. */
-export function NativeMap({ camera, markers, route, onPressMarker }: EngineProps) {
+export function NativeMap(props: EngineProps) {
+  const { camera, markers, route, onPressMarker } = props;
   const { viewport, goal } = camera;
   const colours = useColours();
   const isDark = useIsDark();
@@ -44,6 +49,7 @@ export function NativeMap({ camera, markers, route, onPressMarker }: EngineProps
   const map = useRef<ProviderMap>(null);
   const [initialRegion] = useState(() => toRegion(viewport));
   const [isReady, setIsReady] = useState(false);
+  const isOverdue = useElapsed(PATIENCE_MS, !isReady);
   const isLive = onPressMarker !== undefined;
 
   const catchUp = useEffectEvent(() =>
@@ -77,31 +83,34 @@ export function NativeMap({ camera, markers, route, onPressMarker }: EngineProps
   const order = useArrivalOrder([...features.keys()]);
 
   return (
-    <ProviderMap
-      ref={map}
-      testID="native-map"
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      userInterfaceStyle={isDark ? "dark" : "light"}
-      cameraZoomRange={ZOOM_RANGE}
-      customMapStyle={WITHOUT_BUSINESSES}
-      showsPointsOfInterests={false}
-      scrollEnabled={isLive}
-      zoomEnabled={isLive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-      onTouchStart={camera.release}
-      onPanDrag={camera.release}
-      onRegionChangeComplete={(region) => {
-        if (isReady && isLive) {
-          camera.report(cameraOver(toBounds(region), viewport));
-        }
-      }}
-    >
-      {order.map((key) => features.get(key))}
-    </ProviderMap>
+    <>
+      <ProviderMap
+        ref={map}
+        testID="native-map"
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion}
+        userInterfaceStyle={isDark ? "dark" : "light"}
+        cameraZoomRange={ZOOM_RANGE}
+        customMapStyle={WITHOUT_BUSINESSES}
+        showsPointsOfInterests={false}
+        scrollEnabled={isLive}
+        zoomEnabled={isLive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        onTouchStart={camera.release}
+        onPanDrag={camera.release}
+        onRegionChangeComplete={(region) => {
+          if (isReady && isLive) {
+            camera.report(cameraOver(toBounds(region), viewport));
+          }
+        }}
+      >
+        {order.map((key) => features.get(key))}
+      </ProviderMap>
+      {!isReady && isOverdue && <PlanMap {...props} />}
+    </>
   );
 }

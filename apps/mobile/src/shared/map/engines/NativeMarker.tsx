@@ -1,10 +1,11 @@
 import type { Point } from "@antique-show/types";
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useRef } from "react";
 import { Platform } from "react-native";
 import { type LatLng, type MapMarker, Marker } from "react-native-maps";
 
 import { boxOf, isSameMarker, LAYERS, type MarkerProps } from "../marker";
 import { MarkerFace } from "../MarkerFace";
+import { useElapsed } from "./useElapsed";
 
 /** Android paints a marker into a bitmap: blank if never tracked, and slow if always. */
 const TRACK_FOR_MS = 500;
@@ -17,11 +18,7 @@ export function toLatLng({ lat, lon }: Point): LatLng {
 /** Painted once: give it a new key for a new look. */
 export const NativeMarker = memo(function NativeMarker({ marker, onPress }: MarkerProps) {
   const native = useRef<MapMarker>(null);
-  const [isFresh, setIsFresh] = useState(isAndroid);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsFresh(false), TRACK_FOR_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isPainted = useElapsed(TRACK_FOR_MS, isAndroid);
   const { width, height, x, y } = boxOf(marker.look);
   return (
     <Marker
@@ -37,7 +34,7 @@ export const NativeMarker = memo(function NativeMarker({ marker, onPress }: Mark
       centerOffset={{ x: width / 2 - x, y: height / 2 - y }}
       // React Native would reorder the map's children by it, which Android's map cannot follow.
       zIndex={isAndroid ? undefined : LAYERS[marker.look.shape]}
-      tracksViewChanges={isFresh}
+      tracksViewChanges={isAndroid && !isPainted}
       onPress={() => {
         native.current?.hideCallout();
         onPress?.(marker.id);

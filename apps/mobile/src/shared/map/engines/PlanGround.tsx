@@ -74,6 +74,7 @@ export function PlanGround({ viewport, route }: PlanGroundProps) {
           />
         </Pattern>
       </Defs>
+      <Rect width={viewport.width} height={viewport.height} fill={ground.land} />
       {grounds.map(({ venueId, outskirts }) => (
         <Polygon key={venueId} points={around(outskirts)} fill={ground.outskirts} />
       ))}

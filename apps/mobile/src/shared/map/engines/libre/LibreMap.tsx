@@ -22,6 +22,11 @@ const toLibre = ({ centre, zoom }: Camera) => ({
   zoom: zoom - ZOOM_OFFSET,
 });
 
+function positionOf(map: Libre): Camera {
+  const { lat, lng } = map.getCenter();
+  return { centre: { lat, lon: lng }, zoom: map.getZoom() + ZOOM_OFFSET };
+}
+
 export function LibreMap(props: EngineProps) {
   const { camera, markers, route, onPressMarker } = props;
   const colours = useColours();
@@ -54,12 +59,15 @@ export function LibreMap(props: EngineProps) {
         created.addImage(DOTS_IMAGE, dots, { pixelRatio: DOTS_PIXEL_RATIO });
       }
     });
-    created.on("move", ({ originalEvent }) => {
-      if (originalEvent) {
-        const { lat, lng } = created.getCenter();
+    let last = positionOf(created);
+    created.on("move", (event) => {
+      // A resize also counts as a move, and a turn of the wheel carries no sign of its hand.
+      const now = positionOf(created);
+      if (!("isFlight" in event) && JSON.stringify(now) !== JSON.stringify(last)) {
         camera.release();
-        camera.report({ centre: { lat, lon: lng }, zoom: created.getZoom() + ZOOM_OFFSET });
+        camera.report(now);
       }
+      last = now;
     });
     created.on("load", () => {
       setMap(created);
@@ -75,10 +83,8 @@ export function LibreMap(props: EngineProps) {
 
   const arrived = useRef(false);
   const catchUp = useEffectEvent((ready: Libre) => {
-    ready.easeTo({
-      ...toLibre(camera.viewport),
-      duration: arrived.current && isLive ? FLIGHT_MS : 0,
-    });
+    const duration = arrived.current && isLive ? FLIGHT_MS : 0;
+    ready.easeTo({ ...toLibre(camera.viewport), duration }, { isFlight: true });
     arrived.current = true;
   });
   useEffect(() => map && catchUp(map), [map, camera.goal]);

@@ -23,6 +23,15 @@ test("with no Maps key, only iOS mounts the provider's map, and all still works"
   expect(provider.mounts).toBe(isAndroid ? 0 : 2);
 });
 
+test("the plan stands in for a provider's map that never gets ready", async () => {
+  setMapsKey(true);
+  const readiness = jest.replaceProperty(provider, "getsReady", false);
+  await openMap();
+  await press("Oak Inn, Lodging");
+  expect(screen.getByText("View details")).toBeOnTheScreen();
+  readiness.restore();
+});
+
 if (isAndroid) {
   test("the plan follows a drag and a pinch", async () => {
     setMapsKey(false);
