@@ -27,7 +27,7 @@ export function clusterLevel(zoom: number): number {
   return Math.floor((zoom + ZOOM_SLACK) / LEVEL_STEP) * LEVEL_STEP;
 }
 
-export function pinOf(lead: Place, places: readonly Place[] = [lead]): Pin {
+function pinOf(lead: Place, places: readonly Place[] = [lead]): Pin {
   const counts: Pin["counts"] = {};
   for (const { kind } of places) {
     counts[kind] = (counts[kind] ?? 0) + 1;

@@ -11,7 +11,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The projection stretches without end towards the poles. */
 const MAX_LATITUDE = 85;
 /** Keeps a framed point's pin whole and clear of the map's buttons. */
-const FRAME_PADDING = 64;
+const FRAME_PADDING = 72;
 
 export interface Pixel {
   x: number;
