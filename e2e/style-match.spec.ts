@@ -83,10 +83,10 @@ test("goes from an outfit photo to a planned visit, and keeps no image", async (
   await button(page, "Red").click();
   await button(page, "Green").click();
   await expect(page.getByText(/Looking for .* green/)).toBeVisible();
-  const corrected = await rowIds(page);
-  expect(corrected).not.toEqual(listed);
   await button(page, "Add the look to Must-visit").click();
   await expect(page.getByTestId("complete-look").getByText("Added")).toBeVisible();
+  const corrected = await rowIds(page);
+  expect(corrected).not.toEqual(listed);
 
   await button(page, "Back").click();
   await button(page, /^\S.* in green$/)

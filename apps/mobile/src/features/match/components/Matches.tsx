@@ -1,17 +1,10 @@
-import {
-  coverOf,
-  ensembleFor,
-  openingFilters,
-  rankMatches,
-  reasonFor,
-} from "@antique-show/shared/matching";
+import { ensembleFor, openingFilters, rankMatches } from "@antique-show/shared/matching";
 import type { Revision } from "@antique-show/shared/pairing";
 import { useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 
 import { Button, GUTTER, Notice, space, Text } from "@/design-system";
 import { useGuide } from "@/shared/catalogue/useGuide";
-import { usePrefetchPictures } from "@/shared/pictures/usePrefetchPictures";
 
 import { useReviseLook } from "../hooks/useLook";
 import { useSurroundings } from "../hooks/useSurroundings";
@@ -20,7 +13,7 @@ import { strings } from "../strings";
 import { EnsembleCard } from "./EnsembleCard";
 import { FilterStrip } from "./FilterStrip";
 import { LookingFor } from "./LookingFor";
-import { MatchRow } from "./MatchRow";
+import { MatchList } from "./MatchList";
 import { NearbyNote } from "./NearbyNote";
 import { NoMatches } from "./NoMatches";
 import { SeenTags } from "./SeenTags";
@@ -48,7 +41,6 @@ export function Matches({ open, onRetake }: MatchesProps) {
       ensembleFor(guide, { ...look, filters: { budget, openNow, nearby }, surroundings }),
     [guide, look, budget, openNow, nearby, surroundings]
   );
-  usePrefetchPictures(useMemo(() => matches.map(({ id }) => id), [matches]));
   const count = strings.results.count(matches.length);
   useEffect(() => AccessibilityInfo.announceForAccessibility(count), [count, look, filters]);
 
@@ -83,18 +75,7 @@ export function Matches({ open, onRetake }: MatchesProps) {
       <FilterStrip look={look} filters={filters} onChange={setFilters} />
       <View style={styles.block}>
         {nearby && <NearbyNote />}
-        {matches.map((match, place) => (
-          <MatchRow
-            // By place, so that a new ranking refills the rows and does not rebuild them.
-            key={place}
-            id={match.id}
-            score={match.score}
-            reason={reasonFor(match, look)}
-            photoUrl={coverOf(guide, match, look)}
-            venue={guide.venueOf(match.vendor)}
-            metres={surroundings.metresTo?.(match.vendor)}
-          />
-        ))}
+        <MatchList matches={matches} look={look} surroundings={surroundings} />
         {matches.length > 0 ? (
           <Text variant="caption" ink="soft" centred>
             {count}
