@@ -46,16 +46,19 @@ test("clusters hold every vendor, and lead down to a vendor's screen", async ({
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
   }
 
-  const scale = page.getByRole("img", { name: /^Scale/ });
+  const venue = largest(catalogue);
+  const cluster = page.getByTestId(`pin-${venue.id}`);
   const booth = pinNamed(page, /, Vendor$/).first();
-  while ((await booth.count()) === 0) {
-    const before = await scale.getAttribute("aria-label");
-    await pins(page)
-      .and(page.getByLabel(/^\d\d+ vendors/))
-      .first()
-      .click();
-    await expect(scale).not.toHaveAttribute("aria-label", before);
+  const vendorsInside = async () => parseInt(await cluster.getAttribute("aria-label"));
+  for (
+    let inside = await vendorsInside();
+    inside >= venue.vendorIds.length;
+    inside = await vendorsInside()
+  ) {
+    await cluster.click();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
   }
+  await button(page, "Zoom in").click();
   const name = (await booth.getAttribute("aria-label")).replace(/, Vendor$/, "");
   await booth.press("Enter");
   await button(page, "View details").click();
