@@ -90,16 +90,21 @@ export const showSchema = z.object({
   updatedAt: timestamp.optional(),
 });
 
-/** Unknown fields are dropped and unknown tags kept, so an old app reads a newer catalogue. */
-export const catalogueSchema = z.object({
-  catalogueVersion: version,
-  updatedAt: timestamp,
-  show: showSchema,
-  venues: z.array(venueSchema),
-  vendors: z.array(vendorSchema),
-  items: z.array(itemSchema),
-  essentials: z.array(essentialSchema),
-});
+/**
+ * Unknown fields are dropped and unknown tags kept, so an old app reads a newer catalogue.
+ * It is compiled because a phone checks its whole cache at every launch.
+ */
+export const catalogueSchema = z.compile(
+  z.object({
+    catalogueVersion: version,
+    updatedAt: timestamp,
+    show: showSchema,
+    venues: z.array(venueSchema),
+    vendors: z.array(vendorSchema),
+    items: z.array(itemSchema),
+    essentials: z.array(essentialSchema),
+  })
+);
 
 export type Point = z.infer<typeof pointSchema>;
 export type Hours = z.infer<typeof hoursSchema>;
