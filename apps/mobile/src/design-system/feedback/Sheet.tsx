@@ -29,7 +29,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <GestureHandlerRootView style={styles.scrim}>
         {/* iOS presents a dialog over this modal only if it is rendered inside it. */}
         <ConfirmProvider>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+            onPress={onClose}
+          />
           <BottomSheet
             enablePanDownToClose
             animationConfigs={{ duration: duration.fast }}
@@ -68,6 +73,8 @@ function Handle() {
 
 const useStyles = themedStyles((colours) => ({
   scrim: { flex: 1, backgroundColor: colours.scrim },
+  // The web's focus trap can land here, and would draw a ring round the whole screen.
+  backdrop: { outlineStyle: "solid", outlineWidth: 0 },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -17,7 +17,10 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       {header}
       <View style={styles.body}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
