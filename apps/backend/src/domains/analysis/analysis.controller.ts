@@ -8,7 +8,6 @@ import {
   UseInterceptors,
 } from "@nestjs/common";
 import {
-  ApiBody,
   ApiConsumes,
   ApiOkResponse,
   ApiOperation,
@@ -23,10 +22,16 @@ import { AnalysisService } from "./analysis.service.ts";
 import { MAX_MEGAPIXELS } from "./photo-file.ts";
 import { MAX_MEGABYTES, PhotoUploadInterceptor } from "./photo-upload.interceptor.ts";
 
-const formSchema = z.object(
-  { mode: z.enum(PHOTO_MODES, `must be one of ${PHOTO_MODES.join(", ")}`) },
-  'must be a multipart form with "photo" and "mode"'
-);
+const formSchema = z
+  .object(
+    {
+      // Here for the documentation: the file itself arrives beside the body.
+      photo: z.string().meta({ format: "binary" }).optional(),
+      mode: z.enum(PHOTO_MODES, `must be one of ${PHOTO_MODES.join(", ")}`),
+    },
+    'must be a multipart form with "photo" and "mode"'
+  )
+  .meta({ required: ["photo", "mode"] });
 
 @Controller("analyse")
 export class AnalysisController {
@@ -37,16 +42,6 @@ export class AnalysisController {
   @UseInterceptors(PhotoUploadInterceptor)
   @ApiOperation({ summary: "Read a photo's tags, and say what to look for. It is not stored." })
   @ApiConsumes("multipart/form-data")
-  @ApiBody({
-    schema: {
-      type: "object",
-      required: ["photo", "mode"],
-      properties: {
-        photo: { type: "string", format: "binary" },
-        mode: { type: "string", enum: [...PHOTO_MODES] },
-      },
-    },
-  })
   @ApiOkResponse({ standardSchema: analysisSchema })
   @ApiPayloadTooLargeResponse({
     description: `Over ${MAX_MEGABYTES} MB or ${MAX_MEGAPIXELS} megapixels`,

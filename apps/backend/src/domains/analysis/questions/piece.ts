@@ -187,7 +187,7 @@ export const PIECE_COLOUR: Question<Colour> = {
     grey: ["grey"],
     cream: ["cream"],
     beige: ["beige", "camel"],
-    brown: ["brown"],
+    brown: ["brown", "dark wood"],
     red: ["red", "burgundy"],
     pink: ["pink"],
     orange: ["orange"],

@@ -12,15 +12,17 @@ const PATCH_SIDE = SIDE / GRID;
 const SPOT_SIDE = 4;
 const SPOTS_ACROSS = PATCH_SIDE / SPOT_SIDE;
 /** In patches. The outfit is near the middle, and passers-by are not. */
-const FOCUS = { across: 4, down: 7 };
+const FOCUS = { across: 3, down: 7 };
 /** How alike two shades must be to pass for the same surface. */
 const SURFACE_REACH = 4;
+/** How many patches one at the top or side counts for. The bottom edge often cuts through clothes. */
+const BACKDROP_WEIGHT = 5;
 /** A patch that weighs less is not worth measuring. */
 const NEGLIGIBLE = 0.02;
 /** Lets the model's word stand where odd light has moved the pixels far from it. */
 const LEAST_FIT = 0.01;
 /** The power to which the whole photo's colour word is raised. */
-const WHOLE_PHOTO_SAY = 0.4;
+const WHOLE_PHOTO_SAY = 0.3;
 
 interface Patch {
   vector: Vector;
@@ -30,6 +32,7 @@ interface Patch {
   clothes: number;
   focus: number;
   onEdge: boolean;
+  weight: number;
 }
 
 function spotAt(pixels: Uint8Array, left: number, top: number): Shade {
@@ -57,6 +60,7 @@ function readPatch(ask: Ask, pixels: Uint8Array, vector: Vector, index: number):
   );
   const median = (axis: 0 | 1 | 2) =>
     spots.map((spot) => spot[axis]).sort((a, b) => a - b)[spots.length / 2] ?? 0;
+  const onBackdrop = row < GRID - 1 && (row === 0 || column === 0 || column === GRID - 1);
   const middle = (GRID - 1) / 2;
   const offCentre = Math.hypot((column - middle) / FOCUS.across, (row - middle) / FOCUS.down);
   return {
@@ -65,7 +69,8 @@ function readPatch(ask: Ask, pixels: Uint8Array, vector: Vector, index: number):
     typical: [median(0), median(1), median(2)],
     clothes: shareOf(ask(PATCH_SUBJECT, vector), "clothes"),
     focus: Math.exp(-(offCentre ** 2) / 2),
-    onEdge: [column, row].some((place) => place === 0 || place === GRID - 1),
+    onEdge: onBackdrop || row === GRID - 1,
+    weight: onBackdrop ? BACKDROP_WEIGHT : 1,
   };
 }
 
@@ -76,10 +81,10 @@ function readPatch(ask: Ask, pixels: Uint8Array, vector: Vector, index: number):
 function wornShare(shade: Shade, patches: readonly Patch[]): number {
   let worn = 0;
   let all = 0.01;
-  for (const { typical, clothes, onEdge } of patches) {
+  for (const { typical, clothes, onEdge, weight } of patches) {
     const alike = likeness(shade, typical, SURFACE_REACH);
     worn += onEdge ? 0 : alike * clothes;
-    all += alike;
+    all += alike * weight;
   }
   return worn / all;
 }
@@ -91,9 +96,9 @@ function votesOf(ask: Ask, patch: Patch, patches: readonly Patch[]): [Colour, nu
   return patch.spots.flatMap((spot) => {
     const agreed = nameFits(spot).map((fit, at) => (fit + LEAST_FIT) * (beliefs[at] ?? 0));
     // Halfway between one vote for each spot, and votes in step with the agreement.
-    const weight =
+    const vote =
       (patch.clothes * patch.focus * wornShare(spot, patches) ** 2) / Math.sqrt(sum(agreed));
-    return COLOURS.map((colour, at): [Colour, number] => [colour, weight * (agreed[at] ?? 0)]);
+    return COLOURS.map((colour, at): [Colour, number] => [colour, vote * (agreed[at] ?? 0)]);
   });
 }
 

@@ -14,7 +14,7 @@ import type { ImageVectors } from "../siglip/encoders.ts";
 import { garmentColours } from "./garment-colours.ts";
 
 /** The share of the first tag's belief that a later one needs to be reported. */
-const CLOSE = 0.5;
+const CLOSE = 0.4;
 const SECOND_GARMENT = 0.12;
 /** Cloth is hard to tell from afar, and a wrong guess is worse than none. */
 const SURE_OF_MATERIAL = 0.3;
