@@ -44,8 +44,13 @@ export class ModelWorker<Input, Output> {
     signal: AbortSignal
   ): Promise<ModelWorker<Input, Output>> {
     signal.throwIfAborted();
-    // Without a shared environment, the native library would not see its telemetry switch.
-    const thread = new Worker(new URL(script, BUILT_CODE), { workerData, env: SHARE_ENV });
+    const thread = new Worker(new URL(script, BUILT_CODE), {
+      workerData,
+      // Without a shared environment, the native library would not see its telemetry switch.
+      env: SHARE_ENV,
+      // Inherited flags, such as a test runner's conditions, would lead imports to source files.
+      execArgv: [],
+    });
     // The thread ends itself: terminating it inside native code can abort the whole process.
     const stop = () => thread.postMessage("stop");
     signal.addEventListener("abort", stop);

@@ -12,6 +12,7 @@ import { type Ask, leaders, type Shares } from "../questions/question.ts";
 import { ROOM_KIND, ROOM_STYLE, type RoomKind } from "../questions/room.ts";
 import type { ImageVectors } from "../siglip/encoders.ts";
 import { garmentColours } from "./garment-colours.ts";
+import { outfitVector, readPatch } from "./patches.ts";
 
 /** The share of the first tag's belief that a later one needs to be reported. */
 const CLOSE = 0.4;
@@ -37,12 +38,16 @@ const sureOf = <Tag>(shares: Shares<Tag>) =>
   shares.flatMap(([tag, share]) => (share >= SURE_OF_MATERIAL ? [tag] : []));
 
 export const TAG_READERS: Record<PhotoMode, TagReader> = {
-  style: (ask, image, pixels) => ({
-    style: firstTwo(ask(OUTFIT_STYLE, image.embedding)),
-    colours: leaders(garmentColours(ask, pixels, image), 3, SECOND_GARMENT),
-    materials: sureOf(ask(OUTFIT_MATERIAL, image.embedding)),
-    categories: ["clothing"],
-  }),
+  style(ask, image, pixels) {
+    const patches = image.patches.map((vector, index) => readPatch(ask, pixels, vector, index));
+    const outfit = outfitVector(image.embedding, patches);
+    return {
+      style: firstTwo(ask(OUTFIT_STYLE, outfit)),
+      colours: leaders(garmentColours(ask, image.embedding, patches), 3, SECOND_GARMENT),
+      materials: sureOf(ask(OUTFIT_MATERIAL, outfit)),
+      categories: ["clothing"],
+    };
+  },
 
   visual(ask, { embedding }) {
     const categories = leaders(ask(CATEGORY, embedding), 2, CLOSE);

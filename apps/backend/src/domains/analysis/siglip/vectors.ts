@@ -18,9 +18,15 @@ export function dot(a: Vector, b: Vector): number {
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
-/** The unit vector that points midway between the given ones. */
-export function meanDirection(vectors: readonly Vector[]): Vector {
-  const total = new Float32Array(WIDTH).map((_, i) => sum(vectors.map((vector) => vector[i] ?? 0)));
+/** The unit vector along the weighted sum of the given ones. */
+export function meanDirection(vectors: readonly Vector[], weights?: readonly number[]): Vector {
+  const total = new Float32Array(WIDTH);
+  vectors.forEach((vector, row) => {
+    const weight = weights?.[row] ?? 1;
+    for (let i = 0; i < WIDTH; i++) {
+      total[i] = (total[i] ?? 0) + weight * (vector[i] ?? 0);
+    }
+  });
   const length = Math.sqrt(dot(total, total));
   return total.map((value) => value / length);
 }
