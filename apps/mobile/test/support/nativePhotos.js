@@ -20,7 +20,9 @@ function putPicture(path, picture) {
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
-    this.name = this.uri.split("/").at(-1);
+  }
+  get name() {
+    return this.uri.split("/").at(-1);
   }
 }
 

@@ -19,7 +19,7 @@ export const STYLES_FOR_LOOK: Record<Style, readonly [Style, ...Style[]]> = {
   romantic: ["art-nouveau", "folk", "victorian"],
   bohemian: ["western", "folk"],
   western: ["bohemian", "rustic", "folk"],
-  retro: ["mid-century", "romantic"],
+  retro: ["french", "romantic"],
   gothic: ["art-nouveau", "art-deco", "victorian"],
   victorian: ["romantic", "gothic", "art-nouveau", "classic"],
   "art-deco": ["glam", "formal", "classic", "retro"],

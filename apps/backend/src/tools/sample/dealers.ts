@@ -61,7 +61,7 @@ export function createDealers(random: Random, pitches: Pitch[], itemCount: numbe
       booth,
       lat,
       lon,
-      styleTags: otherStyle ? [style, otherStyle] : [style],
+      styleTags: [style, ...kin],
       categories:
         count > 0
           ? CATEGORIES.filter((category) => stock.some(({ tags }) => tags.includes(category)))

@@ -9,7 +9,7 @@ import { ListingRow } from "@/shared/rows/ListingRow";
 import { strings } from "../strings";
 import { Journey } from "./Journey";
 
-const PICTURE_SIZES = { narrow: 80, wide: 108 };
+const PICTURE_SIZES = { narrow: 80, wide: 100 };
 const WIDE_FROM = 375;
 
 interface MatchRowProps {
@@ -32,7 +32,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
       photoUrl={photoUrl}
       pictureSize={width < WIDE_FROM ? PICTURE_SIZES.narrow : PICTURE_SIZES.wide}
       lead={
-        <Row wrap>
+        <Row wrap gap="xs">
           <Badge tone="accent" label={strings.results.percent(percentOf(score))} />
           <Text variant="badge" ink="accent">
             {strengthOf(score)}
