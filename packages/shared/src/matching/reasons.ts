@@ -30,7 +30,7 @@ export function percentOf(score: number): number {
 }
 
 /** A tag as it is written in a sentence. */
-export function spoken(tag: string): string {
+function spoken(tag: string): string {
   return tag
     .replace(/^art-/, "art ")
     .replace(/^(?:victorian|french|asian)$/, (name) => capitalised(name));

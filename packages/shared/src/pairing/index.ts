@@ -1,3 +1,3 @@
 export * from "./look.ts";
 export * from "./pairing.ts";
-export { FOR_COLOUR, type Metal, METALS, type Occasion, OCCASIONS } from "./table.ts";
+export { FOR_COLOUR, METALS, type Occasion, OCCASIONS } from "./table.ts";
