@@ -25,7 +25,7 @@ function undoGlobalLink() {
 
 switch (process.env.npm_lifecycle_event) {
   case "prepack":
-    assemblePackage();
+    assemblePackage("any machine");
     break;
   case "postpack":
     removePackage();
@@ -33,7 +33,7 @@ switch (process.env.npm_lifecycle_event) {
   case "prepare":
     if (isDependency) {
       undoGlobalLink();
-      assemblePackage();
+      assemblePackage("this machine");
     } else if (existsSync(join(root, "node_modules/husky"))) {
       run("husky", "progress");
     }

@@ -8,7 +8,7 @@ import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, relative, sep } from "node:path";
 
-import { build, install, manifestOf, pnpm, root } from "./workspace.js";
+import { build, install, manifestOf, root, run } from "./workspace.js";
 
 const output = join(root, "dist");
 
@@ -16,8 +16,9 @@ const LEFT_OUT = [
   /^(src|test|pnpm-lock\.yaml|tsconfig\.json|vitest\.config\.js)$/,
   /(^|\/)(\.[^/]+|@types)$/,
   /\.([cm]?ts|map)$/,
-  /^node_modules\/(sharp|@img|typescript|protobufjs\/cli)$/,
+  /^node_modules\/(typescript|protobufjs\/cli)$/,
 ];
+const MACHINE_SPECIFIC = /^node_modules\/(sharp|@img)$/;
 
 function checkSharpAgrees() {
   const [shipped, tested] = [".", "apps/backend"].map((at) => manifestOf(at).dependencies.sharp);
@@ -26,18 +27,19 @@ function checkSharpAgrees() {
   }
 }
 
-function copyBackend() {
+/** @param {RegExp[]} leftOut */
+function copyBackend(leftOut) {
   const staging = mkdtempSync(join(tmpdir(), "antique-show-"));
   // A flat tree of real folders, since a tarball keeps no links.
   const layout = "--config.inject-workspace-packages=true --config.node-linker=hoisted";
-  pnpm(
-    `--filter=@antique-show/backend deploy --prod --prefer-offline ${layout} "${staging}"`,
+  run(
+    `pnpm --filter=@antique-show/backend deploy --prod --prefer-offline ${layout} "${staging}"`,
     "progress"
   );
   cpSync(staging, join(output, "backend"), {
     recursive: true,
     filter: (path) =>
-      !LEFT_OUT.some((pattern) => pattern.test(relative(staging, path).replaceAll(sep, "/"))),
+      !leftOut.some((pattern) => pattern.test(relative(staging, path).replaceAll(sep, "/"))),
   });
   rmSync(staging, { recursive: true });
 }
@@ -46,11 +48,15 @@ export function removePackage() {
   rmSync(output, { recursive: true, force: true });
 }
 
-export function assemblePackage() {
+/**
+ * @param {"any machine" | "this machine"} target A git install is built where it will run, and
+ * keeps its own sharp, because with `--global` npm loses the one that it fetched.
+ */
+export function assemblePackage(target) {
   checkSharpAgrees();
   install();
   build("backend", "mobile");
   removePackage();
-  copyBackend();
+  copyBackend(target === "this machine" ? LEFT_OUT : [...LEFT_OUT, MACHINE_SPECIFIC]);
   cpSync(join(root, "apps/mobile/dist"), join(output, "mobile/dist"), { recursive: true });
 }

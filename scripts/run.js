@@ -2,7 +2,7 @@
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 
-import { build, install, pnpm, root, run } from "./workspace.js";
+import { build, install, root, run } from "./workspace.js";
 
 /**
  * Runs in this process, so that signals reach the program, and in the folder where npm was called.
@@ -45,15 +45,17 @@ const tasks = {
     return launch("bench/dist/main.js");
   },
   test() {
-    pnpm("exec turbo run test --concurrency=1");
+    run("turbo run test --concurrency=1");
   },
   "test:package"() {
     build("backend");
-    pnpm("--filter=@antique-show/backend exec vitest run --config test/package/vitest.config.js");
+    run(
+      "pnpm --filter=@antique-show/backend exec vitest run --config test/package/vitest.config.js"
+    );
   },
   typecheck() {
     run("tsc");
-    pnpm("exec turbo run typecheck");
+    run("turbo run typecheck");
   },
   lint() {
     run("prettier --check .");

@@ -28,48 +28,54 @@ async function packedFile(folder: string): Promise<string> {
 }
 
 test.each([
-  ["the packed file", packedFile],
-  ["a git URL, at the last commit", async () => `git+${checkout.href}`],
-])("installs from %s, serves Style match and publishes a show", async (_, makeSource) => {
-  const folder = await mkdtemp(join(tmpdir(), "antique-show-install-"));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const source = await makeSource(folder);
-  await writeFile(join(folder, "package.json"), "{}");
-  await run(folder, "npm", "install", source);
+  ["the packed file", packedFile, [], "node_modules/.bin"],
+  ["git's last commit, globally", async () => `git+${checkout.href}`, ["--global"], "bin"],
+])(
+  "installs from %s, serves Style match and publishes a show",
+  async (_, makeSource, flags, bin) => {
+    const folder = await mkdtemp(join(tmpdir(), "antique-show-install-"));
+    onTestFinished(() => rm(folder, { recursive: true }));
+    const source = await makeSource(folder);
+    await writeFile(join(folder, "package.json"), "{}");
+    await run(folder, "npm", "install", "--prefix", folder, ...flags, source);
 
-  const program = join(folder, "node_modules/.bin/antique-show-guide");
-  const backend = await spawnBackend(program);
-  onTestFinished(async () => void (await backend.stop()));
-  await backend.untilReady();
-  const http = request(backend.url);
+    const program = join(folder, bin, "antique-show-guide");
+    const backend = await spawnBackend(program);
+    onTestFinished(async () => void (await backend.stop()));
+    await backend.untilReady();
+    const http = request(backend.url);
 
-  const { text: page } = await http.get("/near-me").expect(200);
-  const [, script = ""] = /<script src="([^"]+)"/.exec(page) ?? [];
-  const { text: code } = await http.get(script).expect(200);
-  const assets = code.match(/(?<=")\/assets\/[^"]+\.(ttf|wasm)(?=")/g) ?? [];
-  expect(assets).not.toEqual([]);
-  const { body: sample } = await http.get("/catalogue").expect(200);
-  for (const path of [...assets, sample.items[0].photoUrl, "/docs/swagger-ui-bundle.js"]) {
-    await http.get(path).expect(200);
+    const { text: page } = await http.get("/near-me").expect(200);
+    const [, script = ""] = /<script src="([^"]+)"/.exec(page) ?? [];
+    const { text: code } = await http.get(script).expect(200);
+    const assets = code.match(/(?<=")\/assets\/[^"]+\.(ttf|wasm)(?=")/g) ?? [];
+    expect(assets).not.toEqual([]);
+    const { body: sample } = await http.get("/catalogue").expect(200);
+    for (const path of [...assets, sample.items[0].photoUrl, "/docs/swagger-ui-bundle.js"]) {
+      await http.get(path).expect(200);
+    }
+
+    const { body: analysis } = await http
+      .post("/analyse")
+      .field("mode", "style")
+      .attach("photo", await aPhoto(), "outfit.jpg")
+      .expect(200);
+    expect(analysis.categories).toEqual(["jewellery", "scarves", "accessories"]);
+    const { body: answer } = await http
+      .post("/assistant")
+      .send({ message: "A brooch" })
+      .expect(200);
+    expect(answer.citedIds).not.toEqual([]);
+
+    vi.stubEnv("DATA_DIR", backend.dataDir);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    for (const step of ["template", "check", "publish"]) {
+      await run(folder, program, "catalogue", step, "sheets");
+    }
+    await vi.waitFor(async () => {
+      const { body: published } = await http.get("/catalogue");
+      expect(published.show.fictional).toBe(false);
+      await http.get(published.items[0].photoUrl).expect(200);
+    }, 10_000);
   }
-
-  const { body: analysis } = await http
-    .post("/analyse")
-    .field("mode", "style")
-    .attach("photo", await aPhoto(), "outfit.jpg")
-    .expect(200);
-  expect(analysis.categories).toEqual(["jewellery", "scarves", "accessories"]);
-  const { body: answer } = await http.post("/assistant").send({ message: "A brooch" }).expect(200);
-  expect(answer.citedIds).not.toEqual([]);
-
-  vi.stubEnv("DATA_DIR", backend.dataDir);
-  onTestFinished(() => void vi.unstubAllEnvs());
-  for (const step of ["template", "check", "publish"]) {
-    await run(folder, program, "catalogue", step, "sheets");
-  }
-  await vi.waitFor(async () => {
-    const { body: published } = await http.get("/catalogue");
-    expect(published.show.fictional).toBe(false);
-    await http.get(published.items[0].photoUrl).expect(200);
-  }, 10_000);
-});
+);
