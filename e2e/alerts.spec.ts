@@ -1,14 +1,11 @@
-import { button, expect, openTab, test } from "./support/test.ts";
+import { offsetBy } from "@antique-show/shared/geo";
 
-const METRES_PER_DEGREE = 111_195;
+import { button, expect, openTab, standAt, test } from "./support/test.ts";
 
 const toggleOf = (page) => page.getByRole("switch", { name: "Proximity alerts" });
 const titlesOf = (page) => page.evaluate(() => window.posted.map(({ title }) => title));
 
-const standSouthOf = (page, { lat, lon }, metres) =>
-  page
-    .context()
-    .setGeolocation({ latitude: lat - metres / METRES_PER_DEGREE, longitude: lon, accuracy: 5 });
+const standSouthOf = (page, point, metres) => standAt(page, offsetBy(point, 0, -metres));
 
 /** Keeps each real notification where the test can reach it. */
 const recordNotifications = (page) =>

@@ -1,4 +1,6 @@
-import { button, expect, openTab, test } from "./support/test.ts";
+import { offsetBy } from "@antique-show/shared/geo";
+
+import { button, expect, openTab, standAt, test } from "./support/test.ts";
 
 const pins = (page) => page.getByTestId(/^pin-/);
 const pinNamed = (page, name) => page.getByTestId("map").getByRole("button", { name });
@@ -6,9 +8,9 @@ const largest = ({ venues }) =>
   venues.toSorted((a, b) => b.vendorIds.length - a.vendorIds.length)[0];
 const libraryDrawn = (page) => expect(page.locator(".maplibregl-marker").first()).toBeAttached();
 
-async function standAt(context, { lat, lon }, northM = 0) {
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: lat + northM / 111_195, longitude: lon, accuracy: 5 });
+async function standNorthOf(page, point, metres) {
+  await page.context().grantPermissions(["geolocation"]);
+  await standAt(page, offsetBy(point, 0, metres));
 }
 
 /** Whether the line's blue is on the canvas halfway between the location dot and a flag's tip. */
@@ -110,11 +112,10 @@ test("a drag that starts on a pin moves the map and presses nothing", async ({
 
 test("the wheel splits clusters, and Navigate re-aims a map that is already open", async ({
   page,
-  context,
   catalogue,
 }) => {
   const venue = largest(catalogue);
-  await standAt(context, venue, -400);
+  await standNorthOf(page, venue, -400);
   await page.goto("/map");
   await libraryDrawn(page);
   const pin = page.getByTestId(`pin-${venue.id}`);
@@ -140,7 +141,7 @@ test("first opened offline, the map has pins, parking and the way back", async (
   context,
   catalogue,
 }) => {
-  await standAt(context, largest(catalogue), 600);
+  await standNorthOf(page, largest(catalogue), 600);
   const worker = page.waitForEvent("worker", (started) => started.url().includes("maplibre"));
   await page.goto("/");
   await (await worker).evaluate("true");
@@ -151,7 +152,7 @@ test("first opened offline, the map has pins, parking and the way back", async (
 
   await button(page, "Save parking here").click();
   await expect(button(page, "Parking spot")).toBeVisible();
-  await standAt(context, largest(catalogue), 900);
+  await standNorthOf(page, largest(catalogue), 900);
   await button(page, "Back to car").click();
   await expect(page.getByTestId("route")).toContainText("980 ft · S 180°");
   await expect(page.getByTestId("route")).toContainText("straight line");
@@ -172,10 +173,10 @@ const WITHOUT_MAPLIBRE = {
 };
 
 for (const [cause, arrange] of Object.entries(WITHOUT_MAPLIBRE)) {
-  test(`the plan stands in for MapLibre when ${cause}`, async ({ page, context, catalogue }) => {
+  test(`the plan stands in for MapLibre when ${cause}`, async ({ page, catalogue }) => {
     const venue = largest(catalogue);
     await arrange(page);
-    await standAt(context, venue, -500);
+    await standNorthOf(page, venue, -500);
     await page.goto(`/map?to=${venue.id}`, { waitUntil: "networkidle" });
     await expect(page.getByTestId("plan-map")).toBeVisible();
     await expect.poll(() => isRouteDrawn(page, page.getByTestId("pin-target"))).toBe(true);

@@ -1,9 +1,7 @@
-import { distanceBetween } from "@antique-show/shared/geo";
+import { distanceBetween, offsetBy } from "@antique-show/shared/geo";
 import { generateWalk } from "@antique-show/testing";
 
-import { button, expect, openTab, test } from "./support/test.ts";
-
-const METRES_PER_DEGREE = 111_195;
+import { button, expect, openTab, standAt, test } from "./support/test.ts";
 
 const rowsOf = (page) => page.getByTestId(/^nearby-/);
 const idsOf = (page) =>
@@ -11,15 +9,8 @@ const idsOf = (page) =>
 
 /** A point so many metres from a booth in the middle of the show. */
 function near({ vendors }, east, north) {
-  const { lat, lon } = vendors[Math.floor(vendors.length / 2)];
-  return {
-    lat: lat + north / METRES_PER_DEGREE,
-    lon: lon + east / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
-  };
+  return offsetBy(vendors[Math.floor(vendors.length / 2)], east, north);
 }
-
-const standAt = (page, { lat, lon }, accuracy = 5) =>
-  page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
 
 async function openAt(page, point) {
   await page.context().grantPermissions(["geolocation"]);

@@ -50,15 +50,15 @@ test("a whole visit talks only to the backend, and tells it nothing personal", a
   const asked = requests.find((request) => request.url().endsWith("/assistant"));
   expect(asked.postDataJSON()).toEqual({ message: QUESTION, turns: [] });
 
-  const { latitude, longitude } = standingPoint(catalogue);
+  const { lat, lon } = standingPoint(catalogue);
   const sent = decodeURIComponent(
     JSON.stringify(requests.map((request) => [request.url(), request.headers()]))
   );
   for (const secret of [
     NOTE,
     SEARCH,
-    String(latitude).slice(0, 6),
-    String(longitude).slice(0, 7),
+    String(lat).slice(0, 6),
+    String(lon).slice(0, 7),
     "/vendors/",
   ]) {
     expect(sent).not.toContain(secret);

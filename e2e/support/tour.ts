@@ -1,7 +1,8 @@
+import { offsetBy } from "@antique-show/shared/geo";
 import { outfitPicture } from "@antique-show/testing";
 import sharp from "sharp";
 
-import { button, expect, openTab } from "./test.ts";
+import { button, expect, openTab, standAt } from "./test.ts";
 
 export const NOTE = "Offer forty for the pair";
 export const QUESTION = "farmhouse table under 2000";
@@ -9,8 +10,7 @@ export const SEARCH = "turquoise braclet";
 
 /** A few metres from a booth in the middle of the show. */
 export function standingPoint({ vendors }) {
-  const { lat, lon } = vendors[Math.floor(vendors.length / 2)];
-  return { latitude: lat + 0.000_113, longitude: lon + 0.000_071, accuracy: 5 };
+  return offsetBy(vendors[Math.floor(vendors.length / 2)], 7, 12);
 }
 
 async function matchAnOutfit(page, stop) {
@@ -59,7 +59,7 @@ async function searchAndAsk(page, stop) {
 async function walkTheGrounds(page, catalogue, stop) {
   await openTab(page, "Near Me");
   await stop("near me without location", button(page, "Allow location"));
-  await page.context().setGeolocation(standingPoint(catalogue));
+  await standAt(page, standingPoint(catalogue));
   await page.context().grantPermissions(["geolocation", "notifications"]);
   await stop("near me", page.getByTestId(/^nearby-/).first());
 

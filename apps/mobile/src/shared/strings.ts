@@ -1,3 +1,5 @@
+import { counted } from "@antique-show/shared/words";
+
 export const strings = {
   writeFailed: "Couldn't save that. Free some space on this device and try again.",
   needsConnection: "Needs connection",
@@ -21,6 +23,5 @@ export const strings = {
   booth: (booth: string) => `Booth ${booth}`,
   venueCategories: { shopping: "Shopping", dining: "Dining", lodging: "Lodging" },
   essentialKinds: { restroom: "Restroom", atm: "ATM", food: "Food" },
-  vendorCount: (count: number) =>
-    `${count.toLocaleString("en-US")} vendor${count === 1 ? "" : "s"}`,
+  vendorCount: (count: number) => counted(count, "vendor"),
 };

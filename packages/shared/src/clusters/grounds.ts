@@ -1,9 +1,9 @@
 import type { Point, VenueCategory } from "@antique-show/types";
 
+import { offsetBy } from "../geo/index.ts";
 import { type Guide, perGuide } from "../guide/index.ts";
 import { type Bounds, boundsOf } from "./viewport.ts";
 
-const METRES_PER_DEGREE = 111_195;
 const CORNERS = 32;
 const GROUNDS_MARGIN_M = 14;
 /** Five and fifteen minutes on foot. Neighbours' outlines merge, and trace the shape of the show. */
@@ -45,11 +45,9 @@ function outlinesAround(pin: Point, booths: readonly Point[]) {
     return { furthest, east, north };
   });
   const outline = (marginM: number): Outline => {
-    const margin = marginM / METRES_PER_DEGREE;
-    const ring = extremes.map(({ furthest, east, north }) => ({
-      lat: furthest.lat + north * margin,
-      lon: furthest.lon + (east * margin) / squeeze,
-    }));
+    const ring = extremes.map(({ furthest, east, north }) =>
+      offsetBy(furthest, east * marginM, north * marginM)
+    );
     return { ring, bounds: boundsOf(ring) };
   };
   return {

@@ -2,6 +2,7 @@ import type { Point } from "@antique-show/types";
 import { distance } from "geokdbush";
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const METRES_PER_DEGREE = 111_195;
 
 const COMPASS_POINTS = [
   { short: "N", word: "north" },
@@ -19,6 +20,14 @@ export type CompassPoint = (typeof COMPASS_POINTS)[number];
 /** Metres in a straight line. */
 export function distanceBetween(from: Point, to: Point): number {
   return distance(from.lon, from.lat, to.lon, to.lat) * 1000;
+}
+
+/** The point so many metres east and north of another. It is accurate over a few kilometres. */
+export function offsetBy({ lat, lon }: Point, east: number, north: number): Point {
+  return {
+    lat: lat + north / METRES_PER_DEGREE,
+    lon: lon + east / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE),
+  };
 }
 
 /** The same angle from 0 up to 360 degrees. */

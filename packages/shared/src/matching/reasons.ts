@@ -1,6 +1,7 @@
 import type { Colour, Style } from "@antique-show/types";
 
 import { FOR_COLOUR, isMetal, type Look, type Occasion } from "../pairing/index.ts";
+import { capitalised, listOf } from "../words/index.ts";
 import type { Match } from "./search.ts";
 
 const SUBJECTS = { style: "outfit", room: "room", visual: "photo" };
@@ -27,24 +28,6 @@ export function strengthOf(score: number): string {
 export function percentOf(score: number): number {
   // In floating point 0.285 * 100 falls just short of 28.5.
   return Math.round(score * 100 + 1e-6);
-}
-
-/** A tag as it is written in a sentence. */
-function spoken(tag: string): string {
-  return tag
-    .replace(/^art-/, "art ")
-    .replace(/^(?:victorian|french|asian)$/, (name) => capitalised(name));
-}
-
-export function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-export function listOf(tags: readonly string[]): string {
-  return tags
-    .map(spoken)
-    .join(", ")
-    .replace(/, (?=[^,]*$)/, " and ");
 }
 
 const common = <Word>(a: readonly Word[], b: readonly Word[]) =>

@@ -2,13 +2,14 @@ import { existsSync } from "node:fs";
 import { cp } from "node:fs/promises";
 import { resolve } from "node:path";
 
+import { counted } from "@antique-show/shared/words";
 import { Presets, SingleBar } from "cli-progress";
 import { Command } from "commander";
 
 import { cataloguePath } from "../../config/data-folder.ts";
 import { loadSettings, SettingsError } from "../../config/settings.ts";
 import { checkShow, publishShow } from "./edition.ts";
-import { counted, InputError } from "./findings.ts";
+import { InputError } from "./findings.ts";
 
 export const TEMPLATE_FOLDER = resolve(import.meta.dirname, "../../../template");
 

@@ -23,9 +23,6 @@ export function quote(value: string): string {
   return JSON.stringify(value.length > LONGEST_QUOTE ? `${value.slice(0, LONGEST_QUOTE)}…` : value);
 }
 
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
-
 function describeRows(rows: number[]): string {
   const runs: [first: number, last: number][] = [];
   for (const row of rows) {

@@ -1,9 +1,9 @@
+import { offsetBy } from "@antique-show/shared/geo";
 import type { Point } from "@antique-show/types";
 
 export const ROAD_LENGTH_M = 18_000;
 
 const MIDDLE: Point = { lat: 30.72, lon: -97.16 };
-const METRES_PER_DEGREE = 111_195;
 const HEADING = 0.5;
 
 /** Five decimals are about a metre, and more would only swell the download. */
@@ -15,8 +15,6 @@ export function beside(along: number, across: number): Point {
   const aside = across + 520 * Math.sin(ahead / 2100) + 140 * Math.sin(ahead / 760);
   const east = ahead * Math.sin(HEADING) + aside * Math.cos(HEADING);
   const north = ahead * Math.cos(HEADING) - aside * Math.sin(HEADING);
-  return {
-    lat: rounded(MIDDLE.lat + north / METRES_PER_DEGREE),
-    lon: rounded(MIDDLE.lon + east / METRES_PER_DEGREE / Math.cos((MIDDLE.lat * Math.PI) / 180)),
-  };
+  const { lat, lon } = offsetBy(MIDDLE, east, north);
+  return { lat: rounded(lat), lon: rounded(lon) };
 }

@@ -1,3 +1,5 @@
+import { counted } from "@antique-show/shared/words";
+
 export const strings = {
   fromPhoto: "Start from a photo",
   tools: {
@@ -12,5 +14,6 @@ export const strings = {
   ask: "Ask the assistant",
   askCaption: "Pieces, prices and venues",
   venues: "Venues",
-  venuesCaption: (venues: number, vendors: string) => `${venues} venues, ${vendors}`,
+  venuesCaption: (venues: number, vendors: number) =>
+    `${counted(venues, "venue")}, ${counted(vendors, "vendor")}`,
 };

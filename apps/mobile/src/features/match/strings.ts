@@ -1,5 +1,6 @@
-import { capitalised, listOf, type Loosening } from "@antique-show/shared/matching";
+import type { Loosening } from "@antique-show/shared/matching";
 import type { Choices, Look, Occasion } from "@antique-show/shared/pairing";
+import { capitalised, counted, listOf } from "@antique-show/shared/words";
 import type { PhotoAdvice, Tags } from "@antique-show/types";
 
 const FIELDS: Record<keyof Tags, string> = {
@@ -35,7 +36,7 @@ const WITHOUT_CHOICE: Record<keyof Choices, string> = {
   occasion: "Drop the occasion",
 };
 
-const matches = (count: number) => `${count} ${count === 1 ? "match" : "matches"}`;
+const matches = (count: number) => counted(count, "match", "matches");
 
 function loosen(change: Loosening): string {
   switch (change.drop) {

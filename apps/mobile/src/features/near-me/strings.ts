@@ -1,4 +1,4 @@
-const plural = (count: number, one: string, many: string) => `${count} ${count === 1 ? one : many}`;
+import { counted } from "@antique-show/shared/words";
 
 export const strings = {
   title: "Near Me",
@@ -16,8 +16,8 @@ export const strings = {
   farAdvice: "Not there yet? Pick a venue to see what will be around you.",
   lastKnown: (minutes: number) => `Last known ${minutes === 0 ? "just now" : `${minutes} min ago`}`,
   weakSignal: (error: string) => `Weak GPS ±${error}`,
-  matches: (count: number) => `${plural(count, "piece matches", "pieces match")} your outfit`,
-  matchesShort: (count: number) => plural(count, "outfit match", "outfit matches"),
+  matches: (count: number) => `${counted(count, "piece matches", "pieces match")} your outfit`,
+  matchesShort: (count: number) => counted(count, "outfit match", "outfit matches"),
   visited: "Visited",
   showNearest: "Show nearest now",
   filters: {

@@ -1,3 +1,5 @@
+import { counted } from "@antique-show/shared/words";
+
 export const strings = {
   title: "Vendor",
   mustVisit: "Must-visit",
@@ -11,7 +13,7 @@ export const strings = {
   noteHint: "Kept on this device only",
   noteRoom: (left: number) => `${left} characters left`,
   noteNotSaved: "This note isn't saved yet. Free some space, then type again.",
-  pieces: (count: number) => `${count} piece${count === 1 ? "" : "s"}`,
+  pieces: (count: number) => counted(count, "piece"),
   noPieces: "No pieces are listed. Visit the booth to see what is in.",
   enlarge: (name: string) => `Show ${name} full screen`,
   boothPhoto: (index: number, name: string) => `photo ${index + 1} of ${name}`,

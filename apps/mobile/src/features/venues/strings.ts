@@ -1,7 +1,9 @@
+import { counted } from "@antique-show/shared/words";
+
 export const strings = {
   title: "Venues",
   venue: "Venue",
-  count: (count: number) => `${count} venue${count === 1 ? "" : "s"}`,
+  count: (count: number) => counted(count, "venue"),
   sorts: { name: "Name", distance: "Distance" },
   sortBy: (sort: string) => `Sort by ${sort.toLowerCase()}`,
   byNameForNow: "Sorted by name until your position is known.",

@@ -27,9 +27,3 @@ export function findListing(guide: Guide, id: string): Listing | undefined {
 export function describePlace(venueName: string, booth: string | null): string {
   return booth ? `${venueName} · ${strings.booth(booth)}` : venueName;
 }
-
-/** A tag as a label: "art-deco" becomes "Art deco". */
-export function tagLabel(tag: string): string {
-  const words = tag.replace(/^art-/, "art ");
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}

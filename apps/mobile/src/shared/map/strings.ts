@@ -1,4 +1,5 @@
 import type { PlaceKind } from "@antique-show/shared/clusters";
+import { counted } from "@antique-show/shared/words";
 
 import { strings as shared } from "../strings";
 
@@ -21,7 +22,7 @@ export const strings = {
     ...shared.venueCategories,
     ...shared.essentialKinds,
   } satisfies Record<PlaceKind, string>,
-  count: (kind: PlaceKind, count: number) => `${count} ${plurals[kind][count === 1 ? 0 : 1]}`,
+  count: (kind: PlaceKind, count: number) => counted(count, ...plurals[kind]),
   andMore: (venue: string, more: number) => `${venue} +${more}`,
   around: (contents: string, venue: string) => `${contents}, around ${venue}`,
 };

@@ -1,3 +1,5 @@
+import { counted } from "@antique-show/shared/words";
+
 export const strings = {
   allow: "Allow location",
   openSettings: "Open Settings",
@@ -45,7 +47,7 @@ export const strings = {
     spokenRoughly: (distance: string) => `about ${distance}`,
     minutes: (minutes: number) => `${minutes} min`,
     hours: (hours: number) => `${hours} h`,
-    spokenMinutes: (minutes: number) => `${minutes} minute${minutes === 1 ? "" : "s"} on foot`,
+    spokenMinutes: (minutes: number) => `${counted(minutes, "minute")} on foot`,
     spokenHours: (hours: number) => `${hours} hours on foot`,
   },
 };

@@ -1,5 +1,7 @@
+import { counted } from "@antique-show/shared/words";
+
 import { type Cell, isBlank } from "../cells/text.ts";
-import { counted, type Findings, InputError, quote } from "../findings.ts";
+import { type Findings, InputError, quote } from "../findings.ts";
 import { MAX_ROWS } from "../limits.ts";
 import { columnsOf, LAYOUT, matchHeadings, type SheetName } from "./layout.ts";
 import { Row, type Table } from "./row.ts";

@@ -1,9 +1,10 @@
 import { readdir } from "node:fs/promises";
 import { join, parse as parsePath } from "node:path";
 
+import { counted } from "@antique-show/shared/words";
 import { CsvError, parse } from "csv-parse/sync";
 
-import { counted, type Findings, InputError } from "../findings.ts";
+import { type Findings, InputError } from "../findings.ts";
 import { MAX_LINE_LENGTH } from "../limits.ts";
 import { findHeader, hasContent, type Line, readGrid, refuseLongSheet } from "../sheets/grid.ts";
 import type { SheetName } from "../sheets/layout.ts";

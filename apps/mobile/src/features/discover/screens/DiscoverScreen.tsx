@@ -5,7 +5,6 @@ import { Entrance, LinkRow, Screen, ScreenScroll, Section, space } from "@/desig
 import type { ScreenProps } from "@/navigation/routes";
 import { ShowHeading } from "@/shared/catalogue/ShowHeading";
 import { useGuide } from "@/shared/catalogue/useGuide";
-import { strings as shared } from "@/shared/strings";
 
 import { PhotoTools } from "../components/PhotoTools";
 import { SearchBox } from "../components/SearchBox";
@@ -41,7 +40,7 @@ export function DiscoverScreen({ navigation, recent }: DiscoverScreenProps) {
           <LinkRow
             icon="barn"
             title={strings.venues}
-            caption={strings.venuesCaption(venues.length, shared.vendorCount(vendors.length))}
+            caption={strings.venuesCaption(venues.length, vendors.length)}
             onPress={() => navigation.navigate("Venues")}
           />
         </Entrance>

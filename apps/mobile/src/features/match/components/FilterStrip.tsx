@@ -1,10 +1,10 @@
 import type { Filters } from "@antique-show/shared/matching";
 import { formatMoney } from "@antique-show/shared/money";
 import type { Look } from "@antique-show/shared/pairing";
+import { tagLabel } from "@antique-show/shared/words";
 import { type Category, STYLE_MATCH_CATEGORIES } from "@antique-show/types";
 
 import { Chip, ChipStrip } from "@/design-system";
-import { tagLabel } from "@/shared/catalogue/listing";
 import { useGuide } from "@/shared/catalogue/useGuide";
 
 import { strings } from "../strings";

@@ -6,10 +6,10 @@ import {
   OCCASIONS,
   type Revision,
 } from "@antique-show/shared/pairing";
+import { tagLabel } from "@antique-show/shared/words";
 import { StyleSheet, View } from "react-native";
 
 import { ChipStrip, GUTTER, space, Text } from "@/design-system";
-import { tagLabel } from "@/shared/catalogue/listing";
 
 import { strings } from "../strings";
 import { MenuChip } from "./MenuChip";

@@ -1,8 +1,8 @@
+import { tagLabel } from "@antique-show/shared/words";
 import { COLOURS, SWATCHES, type Tags } from "@antique-show/types";
 import type { ComponentProps } from "react";
 
 import { Chip } from "@/design-system";
-import { tagLabel } from "@/shared/catalogue/listing";
 
 interface TagChipProps extends Omit<ComponentProps<typeof Chip>, "label" | "swatch"> {
   field: keyof Tags;

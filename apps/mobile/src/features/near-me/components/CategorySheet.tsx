@@ -1,8 +1,8 @@
 import { categoriesOnSale } from "@antique-show/shared/nearby";
+import { tagLabel } from "@antique-show/shared/words";
 import type { Category } from "@antique-show/types";
 
 import { Chip, Row, Sheet } from "@/design-system";
-import { tagLabel } from "@/shared/catalogue/listing";
 import { useGuide } from "@/shared/catalogue/useGuide";
 import { CATEGORY_ICONS } from "@/shared/pictures/icons";
 

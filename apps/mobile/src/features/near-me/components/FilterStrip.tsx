@@ -1,8 +1,8 @@
+import { tagLabel } from "@antique-show/shared/words";
 import { memo, useState } from "react";
 
 import { Chip, ChipStrip, useConfirm } from "@/design-system";
 import { useTabNavigation } from "@/navigation/routes";
-import { tagLabel } from "@/shared/catalogue/listing";
 
 import type { Filters } from "../hooks/useFilters";
 import { strings } from "../strings";

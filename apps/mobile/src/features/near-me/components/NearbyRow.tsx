@@ -1,5 +1,6 @@
 import { formatNextOpening, formatOpenState, type OpenState } from "@antique-show/shared/hours";
 import type { NearbyVendor } from "@antique-show/shared/nearby";
+import { tagLabel } from "@antique-show/shared/words";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +15,7 @@ import {
   useIsCramped,
 } from "@/design-system";
 import { useAppNavigation } from "@/navigation/routes";
-import { describePlace, tagLabel } from "@/shared/catalogue/listing";
+import { describePlace } from "@/shared/catalogue/listing";
 import { OPEN_TONES } from "@/shared/hours/OpenBadge";
 import { describeLeg, type Precision } from "@/shared/position/describeLeg";
 

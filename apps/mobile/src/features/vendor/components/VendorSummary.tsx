@@ -1,10 +1,10 @@
 import { formatPriceRange } from "@antique-show/shared/money";
+import { tagLabel } from "@antique-show/shared/words";
 import type { Vendor } from "@antique-show/types";
 import { StyleSheet, View } from "react-native";
 
 import { Badge, LinkRow, Row, space, Text } from "@/design-system";
 import { useAppNavigation } from "@/navigation/routes";
-import { tagLabel } from "@/shared/catalogue/listing";
 import { useGuide } from "@/shared/catalogue/useGuide";
 import { OpenBadge } from "@/shared/hours/OpenBadge";
 import { strings as shared } from "@/shared/strings";
