@@ -58,6 +58,19 @@ describe("CallQueue", () => {
     }
   });
 
+  it("refuses at once what a slow machine would not finish in time", async () => {
+    const queue = new CallQueue(32);
+    for (let done = 0; done < 20; done++) {
+      const job = enqueue(queue);
+      await vi.advanceTimersByTimeAsync(5000);
+      job.finish(null);
+      await settle();
+    }
+    const [first, , , fourth] = Array.from({ length: 4 }, () => enqueue(queue));
+    expect(await fourth.outcome).toBeInstanceOf(BusyException);
+    expect(first.started).toBe(true);
+  });
+
   it("carries on after a job fails", async () => {
     const queue = new CallQueue(2);
     const failing = queue.run(() => Promise.reject(new Error("bad")), new AbortController().signal);

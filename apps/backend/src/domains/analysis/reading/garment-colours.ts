@@ -8,8 +8,9 @@ import { likeness, nameFits, type Shade } from "./shades.ts";
 
 /** How alike two shades must be to pass for the same surface. */
 const SURFACE_REACH = 4;
-/** A patch that weighs less is not worth measuring. */
-const NEGLIGIBLE = 0.02;
+/** What weighs less is not worth measuring. */
+const NEGLIGIBLE_PATCH = 0.03;
+const NEGLIGIBLE_SPOT = 0.0005;
 /** Lets the model's word stand where odd light has moved the pixels far from it. */
 const LEAST_FIT = 0.01;
 /** The power to which the whole photo's colour word is raised. */
@@ -32,15 +33,24 @@ function wornShare(shade: Shade, patches: readonly Patch[]): number {
 
 /** Each spot of a patch votes for the colours on which its pixels and the model agree. */
 function votesOf(ask: Ask, patch: Patch, patches: readonly Patch[]): [Colour, number][] {
+  const spots = patch.spots
+    .map((shade) => ({
+      shade,
+      weight: patch.clothes * patch.focus * wornShare(shade, patches) ** 2,
+    }))
+    .filter(({ weight }) => weight > NEGLIGIBLE_SPOT);
+  if (spots.length === 0) {
+    return [];
+  }
   const said = ask(OUTFIT_COLOUR, patch.vector);
   const beliefs = COLOURS.map((colour) => shareOf(said, colour));
-  return patch.spots.flatMap((spot) => {
-    const agreed = nameFits(spot).map((fit, at) => (fit + LEAST_FIT) * (beliefs[at] ?? 0));
+  const ballots = spots.map(({ shade, weight }) => {
+    const agreed = nameFits(shade).map((fit, at) => (fit + LEAST_FIT) * (beliefs[at] ?? 0));
     // Halfway between one vote for each spot, and votes in step with the agreement.
-    const vote =
-      (patch.clothes * patch.focus * wornShare(spot, patches) ** 2) / Math.sqrt(sum(agreed));
-    return COLOURS.map((colour, at): [Colour, number] => [colour, vote * (agreed[at] ?? 0)]);
+    const scale = weight / Math.sqrt(sum(agreed));
+    return agreed.map((agreement) => agreement * scale);
   });
+  return COLOURS.map((colour, at) => [colour, sum(ballots.map((ballot) => ballot[at] ?? 0))]);
 }
 
 /** The colours of the clothes alone, roughly by the area that each covers. */
@@ -51,7 +61,7 @@ export function garmentColours(
 ): Shares<Colour> {
   const measured = tally(
     patches
-      .filter(({ clothes, focus }) => clothes * focus > NEGLIGIBLE)
+      .filter(({ clothes, focus }) => clothes * focus > NEGLIGIBLE_PATCH)
       .flatMap((patch) => votesOf(ask, patch, patches))
   );
   const said = ask(OUTFIT_COLOUR, embedding);

@@ -10,24 +10,28 @@ const MOST_GAIN = 4;
 /** Sharp photos score 0.9 or more; a blur of 6 pixels in 1024 scores about 0.3. */
 const BLURRED_SHARPNESS = 0.3;
 
-function lumaOf(pixels: Uint8Array): Uint8Array {
-  const channel = (at: number, offset: number) => pixels[at * 3 + offset] ?? 0;
-  return new Uint8Array(SIDE * SIDE).map((_, at) =>
-    Math.round(0.299 * channel(at, 0) + 0.587 * channel(at, 1) + 0.114 * channel(at, 2))
-  );
+function highlightsOf(pixels: Uint8Array): number {
+  const counts = new Uint32Array(256);
+  for (let at = 0; at < pixels.length; at += 3) {
+    // The strongest channel, since a vivid blue wall is well lit although it is dark in grey.
+    const level = Math.max(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
+    counts[level] = (counts[level] ?? 0) + 1;
+  }
+  let brighter = 0;
+  return counts.findLastIndex((count) => (brighter += count) >= SIDE * SIDE * HIGHLIGHT_SHARE);
 }
 
-function highlightsOf(pixels: Uint8Array): number {
-  const channel = (at: number, offset: number) => pixels[at * 3 + offset] ?? 0;
-  // The strongest channel, since a vivid blue wall is well lit although its luma is low.
-  const levels = new Uint8Array(SIDE * SIDE).map((_, at) =>
-    Math.max(channel(at, 0), channel(at, 1), channel(at, 2))
-  );
-  return levels.sort()[Math.floor(levels.length * (1 - HIGHLIGHT_SHARE))] ?? 0;
+function lumaOf(pixels: Uint8Array): Float32Array {
+  const luma = new Float32Array(SIDE * SIDE);
+  for (let at = 0; at < pixels.length; at += 3) {
+    luma[at / 3] =
+      0.299 * (pixels[at] ?? 0) + 0.587 * (pixels[at + 1] ?? 0) + 0.114 * (pixels[at + 2] ?? 0);
+  }
+  return luma;
 }
 
 /** How abruptly slopes change, against how steep they are: contrast and exposure cancel out. */
-function sharpness(luma: Uint8Array, direction: "across" | "down"): number {
+function sharpness(luma: Float32Array, direction: "across" | "down"): number {
   const step = direction === "across" ? 1 : SIDE;
   let bends = 1;
   let slopes = 1;

@@ -30,6 +30,7 @@ const LIGHTNESS_WEIGHT = 0.6;
 const CHROMA_COMPRESSION = 0.03;
 /** How far from a listed shade its name still fits. */
 const NAME_REACH = 6;
+const FAR_EXPONENT = 12;
 
 /** A point in CIELAB, reshaped so that near points pass for the same cloth. */
 export type Shade = readonly [lightness: number, a: number, b: number];
@@ -49,7 +50,9 @@ export function likeness(one: Shade, other: Shade, reach: number): number {
   const l = one[0] - other[0];
   const a = one[1] - other[1];
   const b = one[2] - other[2];
-  return Math.exp(-(l * l + a * a + b * b) / (2 * reach * reach));
+  const exponent = (l * l + a * a + b * b) / (2 * reach * reach);
+  // Most pairs are far apart, and the exponential is the costly part.
+  return exponent < FAR_EXPONENT ? Math.exp(-exponent) : 0;
 }
 
 const NAMED_SHADES = COLOURS.map((colour) =>
@@ -59,11 +62,11 @@ const NAMED_SHADES = COLOURS.map((colour) =>
   })
 );
 
-/** How well each word of `COLOURS` fits a shade. The fits add up to 1. */
+/** How well each word of `COLOURS` fits a shade. The fits add up to 1, unless none comes near. */
 export function nameFits(shade: Shade): number[] {
   const fits = NAMED_SHADES.map((named) =>
     named.reduce((total, other) => total + likeness(shade, other, NAME_REACH), 0)
   );
   const total = sum(fits);
-  return fits.map((fit) => fit / total);
+  return total > 0 ? fits.map((fit) => fit / total) : fits;
 }

@@ -31,9 +31,12 @@ export interface TextEncoder {
 /** From interleaved RGB bytes to the model's three planes in -1..1. */
 export function toPlanes(pixels: Uint8Array): Float32Array {
   const planes = new Float32Array(pixels.length);
-  pixels.forEach((value, at) => {
-    planes[(at % 3) * SIDE * SIDE + Math.floor(at / 3)] = value / 127.5 - 1;
-  });
+  const area = SIDE * SIDE;
+  for (let channel = 0; channel < 3; channel++) {
+    for (let at = 0; at < area; at++) {
+      planes[channel * area + at] = (pixels[at * 3 + channel] ?? 0) / 127.5 - 1;
+    }
+  }
   return planes;
 }
 

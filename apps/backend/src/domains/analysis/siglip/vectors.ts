@@ -8,12 +8,15 @@ export function rowsOf(matrix: Float32Array): Vector[] {
   );
 }
 
+/** Two running totals let the processor overlap the additions. */
 export function dot(a: Vector, b: Vector): number {
-  let total = 0;
-  for (let i = 0; i < a.length; i++) {
-    total += (a[i] ?? 0) * (b[i] ?? 0);
+  let even = 0;
+  let odd = 0;
+  for (let i = 0; i < WIDTH; i += 2) {
+    even += (a[i] ?? 0) * (b[i] ?? 0);
+    odd += (a[i + 1] ?? 0) * (b[i + 1] ?? 0);
   }
-  return total;
+  return even + odd;
 }
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
