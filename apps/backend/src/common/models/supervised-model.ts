@@ -65,7 +65,7 @@ export class SupervisedModel<Input, Output> implements OnModuleInit, OnModuleDes
 
   private async supervise(signal: AbortSignal): Promise<void> {
     let retryMs = FIRST_RETRY_MS;
-    do {
+    for (;;) {
       this.readiness.loading(this.name);
       try {
         this.model = await this.load(signal);
@@ -83,8 +83,11 @@ export class SupervisedModel<Input, Output> implements OnModuleInit, OnModuleDes
           err: error,
         });
       }
-      await sleep(retryMs, undefined, { signal }).catch(() => undefined);
+      const stopped = await sleep(retryMs, false, { signal }).catch(() => true);
+      if (stopped) {
+        return;
+      }
       retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
-    } while (!signal.aborted);
+    }
   }
 }
