@@ -46,6 +46,9 @@ describe("a price limit", () => {
     ["under $200 and 4 chairs", 200],
     ["what's open under $20", 20],
     ["under 0", 0],
+    ["lamps at Cedar Row under 300", 300],
+    ["seating under 500", 500],
+    ["something hand made under 80", 80],
   ])("in “%s” is at most %d", (text, max) => {
     expect(limitIn(text)).toEqual({ max });
   });

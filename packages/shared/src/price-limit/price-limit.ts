@@ -28,8 +28,17 @@ const HAS_CURRENCY = new RegExp(CURRENCY);
 
 const UNIT_AFTER =
   /^(?:["'’”%°]|:\d|\/\d|(?:s|st|nd|rd|th|m|in|l|ct|kt)\b|[ -]?(?:x ?\d|by \d|in\.|in (?:wide|tall|high|long|deep)|(?:feet|foot|ft|inch|inches|cm|mm|met(?:er|re)s?|yards?|miles?|km|lbs?|kg|kilos?|oz|ounces?|grams?|gallons?|[ck]arats?|years?|yrs?|days?|hours?|minutes?|mins?|[ap]\.?m|o['’]?clock|people|persons?|guests|seats?|seaters?|drawers?|pieces|items|results|percent|century)\b))/;
-const NOT_A_PRICE_BEFORE =
-  /\b(?:(?:booths?|stalls?|tents?|rows?|size|aged?|seats?|seating|fits|weigh\w*|lighter|heavier|made|dated?|dating|built|circa|years?|open)(?: (?:in|from|of|is|up|to|at|least|most|under|over|around|about|between|less|more|than))*|no\.|#) ?$/;
+const after = (words: string) =>
+  new RegExp(
+    `\\b(?:${words})(?: (?:in|from|of|is|up|to|at|least|most|under|over|around|about|between|less|more|than))* $`
+  );
+/** Words after which a bare number is no price, and the numbers for which that holds. */
+const OTHER_NUMBERS: [before: RegExp, number: RegExp][] = [
+  [/(?:\b(?:booths?|stalls?|tents?|rows?|no\.) |#)$/, /^\d/],
+  [after("weigh\\w*|lighter|heavier"), /^\d/],
+  [after("size|aged?|seats?|seating|fits|open"), /^[12]?\d$/],
+  [after("made|dated?|dating|built|circa|years?"), /^(?:1\d|20)\d\d$/],
+];
 const CHILDREN_BEFORE = /\b(?:kids?|child|children|seniors?)\b[a-z ]{0,12}$/;
 
 const FILLER = "(?: (?:is|of|at|be|about|around|roughly|like|say|maybe|just|only))*[ :=]*$";
@@ -154,7 +163,10 @@ export function readPriceLimit(question: string): PriceReading {
     const textBefore = text.slice(readTo, match.index);
     const textAfter = text.slice(end);
     const hasSign = /[$£€]|dollar|buck/.test(match[0]);
-    if (!hasSign && (UNIT_AFTER.test(textAfter) || NOT_A_PRICE_BEFORE.test(textBefore))) {
+    const isOtherNumber = OTHER_NUMBERS.some(
+      ([words, number]) => words.test(textBefore) && number.test(match[1] ?? "")
+    );
+    if (!hasSign && (isOtherNumber || UNIT_AFTER.test(textAfter))) {
       continue;
     }
     const found = match[3]

@@ -5,7 +5,7 @@ import { type PriceLimit, readPriceLimit } from "./price-limit.ts";
 const wordSet = (words: string) => new Set(foldWords(words));
 
 const CARRIES_ON =
-  /^(?:(?:ok|okay|thank|hmm|no|actually) )*(?:and|or|also|(?:what|how) about|same)\b|\b(?:instead|as well|same (?:budget|price|limit))\b|\btoo$/;
+  /^(?:(?:ok|okay|thank|hmm|no|actually) )*(?:and|or|also|(?:what|how) about|same|not|(?:he|she|they) (?:doesnt|dont|already|hate|never))\b|\b(?:instead|as well|same (?:budget|price|limit))\b|\btoo$/;
 const ABOUT_THE_VISIT = wordSet(
   "eat food lunch dinner breakfast restaurant stay hotel sleep open close hours admission tickets parking restroom toilet bathroom atm"
 );
@@ -18,7 +18,7 @@ const POINTS_BACK = wordSet(
 const SAYS_NOTHING_NEW = wordSet(
   `a an the any anything some something in of with made from but not no only just or and to for at is are there ive
   do does you have got i id im we me my can could would like want prefer rather show see find try make let lets that this what which how much
-  more less bit little maybe perhaps please ok okay actually hmm well then now too still go up raise
+  more less best better nicer nicest bit little maybe perhaps please ok okay actually hmm well then now too still go up raise
   colour color style price today options choices ideas who where sells`
 );
 

@@ -73,6 +73,7 @@ const WOULD_TAKE: Partial<Record<Kind, readonly Kind[]>> = {
   shoes: ["boots"],
   dress: ["gown"],
   table: ["dining table", "coffee table", "side table", "console", "garden table"],
+  "side table": ["nightstand"],
   chair: ["armchair", "rocking chair", "garden chair"],
   sofa: ["settee", "loveseat"],
   settee: ["sofa", "loveseat"],

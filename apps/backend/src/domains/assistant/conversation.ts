@@ -1,36 +1,28 @@
 import { showTimeAt } from "@antique-show/shared/hours";
 import { groundIds, limitOf, threadOf } from "@antique-show/shared/price-limit";
-import { type Answer, foldWords, type Question } from "@antique-show/types";
+import type { Answer, Question, Turn } from "@antique-show/types";
 
 import { answer } from "./answers/answer.ts";
 import type { Enquiry } from "./answers/enquiry.ts";
 import type { Listen } from "./meaning/senses.ts";
+import type { Theme } from "./reading/keywords.ts";
 import { readDay } from "./reading/read-day.ts";
-import { readRequest, type Request, type Theme } from "./reading/read-request.ts";
+import { readForm } from "./reading/read-form.ts";
+import { readRequest, type Request } from "./reading/read-request.ts";
 import { findNames } from "./reading/sentence.ts";
 import { mergeWishes } from "./reading/wish.ts";
-import { isVendor, isVenue, type Place } from "./stock/name-index.ts";
+import { asAsked, isVendor, isVenue, type Place } from "./stock/name-index.ts";
 import type { Stock } from "./stock/stock.ts";
 
-const POINTS_AT_A_PLACE =
-  /\b(?:it|they|their|them|that (?:place|venue|one)|nearby|near there)\b|\bthere ,|^(?:and|what about|how about)\b/;
-const ABOUT_A_PLACE: Theme[] = [
-  "hours",
-  "admission",
-  "dining",
-  "lodging",
-  "restroom",
-  "atm",
-  "parking",
-];
+const ABOUT_A_PLACE: Theme[] = ["hours", "admission", "dining", "lodging", "restroom", "atm"];
+const POINTS_AT_A_PLACE = /\b(?:it|they|their|them|that (?:place|venue|one))\b|\bthere ,/;
+const LEAVES_THE_PLACE =
+  /\b(?:anywhere|elsewhere|(?:who|where) else|the show|venue|everything|what open)\b/;
 const ASKS_FOR_ANYTHING =
   /\b(?:cheap\w*|expensive|priciest|bargain|buy|piece|item|something|anything)\b/;
+const SMALL_TALK: Theme[] = ["unclear", "greeting"];
 
-/** For "when do they open?": the place that the visitor last named, or else the one she was told of. */
-function placeInMind(stock: Stock, { turns }: Question): Place[] {
-  const [named] = turns.slice(-2).flatMap(({ text }) => findNames(stock, foldWords(text)));
-  return named?.places.slice(0, 1) ?? [];
-}
+type Facts = Pick<Enquiry, "stock" | "time" | "limit" | "shown">;
 
 /** A shortened name means the likeliest venue, or else any of the dealers that it fits. */
 function placesNamed({ sentence }: Request): Place[] {
@@ -39,33 +31,77 @@ function placesNamed({ sentence }: Request): Place[] {
   );
 }
 
+/** The place that the visitor has just named or, for "when do they open?", just been told of. */
+function placeInMind(stock: Stock, { sentence }: Request, lastTurns: Turn[]): Place[] {
+  const turns = lastTurns.filter(
+    ({ role }) => role === "user" || POINTS_AT_A_PLACE.test(sentence.text)
+  );
+  const [named] = turns.flatMap(({ text }) => findNames(stock, asAsked(text)));
+  return named?.places.slice(0, 1) ?? [];
+}
+
+/** A message that says little takes its theme from the one before, or from its day or its limit. */
 function themeOf(
   { theme, sentence, wish }: Request,
   earlier: Enquiry | undefined,
-  facts: Pick<Enquiry, "limit" | "day">
+  { limit, time }: Facts
 ): Theme {
-  const hasLimit = (facts.limit.max ?? facts.limit.min) !== undefined;
-  const isBare =
-    theme === "unclear" ||
-    (hasLimit && theme === "greeting") ||
-    (theme === "shopping" &&
-      wish.subjects.length + wish.facets.length + wish.unwanted.length === 0);
-  if (earlier && (isBare || ["greeting", "overview"].includes(theme))) {
-    return earlier.theme;
-  }
-  if (!isBare) {
+  const isEmptyWish =
+    theme === "shopping" && wish.subjects.length + wish.facets.length + wish.unwanted.length === 0;
+  if (!isEmptyWish && !SMALL_TALK.includes(theme)) {
     return theme;
   }
-  if (facts.day && !ASKS_FOR_ANYTHING.test(sentence.text)) {
+  if (earlier && !SMALL_TALK.includes(earlier.theme)) {
+    return earlier.theme;
+  }
+  if ((limit.max ?? limit.min) !== undefined || ASKS_FOR_ANYTHING.test(sentence.text)) {
+    return "shopping";
+  }
+  if (theme === "unclear" && readDay(sentence.text, time)) {
     return "hours";
   }
-  const wantsPieces = hasLimit || ASKS_FOR_ANYTHING.test(sentence.text);
-  return wantsPieces ? "shopping" : sentence.named.length > 0 ? "unclear" : theme;
+  return sentence.named.length > 0 ? "unclear" : theme;
+}
+
+function enquire(
+  request: Request,
+  earlier: Enquiry | undefined,
+  facts: Facts,
+  lastTurns: Turn[]
+): Enquiry {
+  const {
+    sentence: { text },
+    wish,
+    strangers,
+  } = request;
+  const theme = themeOf(request, earlier, facts);
+  const inherited = () => {
+    const places = [...(earlier?.venues ?? []), ...(earlier?.vendors ?? [])];
+    const isNewMatter = ABOUT_A_PLACE.includes(theme) && theme !== earlier?.theme;
+    return places.length === 0 && isNewMatter
+      ? placeInMind(facts.stock, request, lastTurns)
+      : places;
+  };
+  const named = placesNamed(request);
+  const places = named.length > 0 || LEAVES_THE_PLACE.test(text) ? named : inherited();
+  const changesWish = wish.subjects.length + wish.facets.length > 0;
+  const asksForMore = earlier?.form === "sellers" && /\b(?:else|other|more ,)/.test(text);
+  return {
+    ...request,
+    ...facts,
+    theme,
+    wish: earlier ? mergeWishes(earlier.wish, wish) : wish,
+    strangers: strangers.length > 0 ? strangers : (earlier?.strangers ?? []),
+    form: readForm(text) ?? (changesWish || asksForMore ? earlier?.form : undefined),
+    day: readDay(text, facts.time) ?? earlier?.day,
+    venues: places.filter(isVenue),
+    vendors: places.filter(isVendor),
+  };
 }
 
 /**
- * The server keeps no chats. Answers depend only on the messages and the catalogue, so it replays the
- * thread to learn what a follow-up refers to.
+ * The server keeps no chats. Answers depend only on the messages and the catalogue, so it replays
+ * the thread to learn what a follow-up refers to.
  */
 export async function converse(
   stock: Stock,
@@ -75,48 +111,17 @@ export async function converse(
 ): Promise<Answer> {
   const time = showTimeAt(stock.guide.show, now);
   const thread = threadOf(question);
-  const shown: string[][] = [];
-  let earlier: Enquiry | undefined;
-  let reply: Answer = { text: "", citedIds: [] };
+  const replies: Answer[] = [];
+  let enquiry: Enquiry | undefined;
 
   for (const [at, message] of thread.entries()) {
     const request = await readRequest(stock, listen, message, at > 0);
-    const { sentence } = request;
     const limit = limitOf(thread.slice(0, at + 1));
-    const day = readDay(sentence.text, time) ?? earlier?.day;
-    const theme = themeOf(request, earlier, { limit, day });
-    let places = placesNamed(request);
-    if (
-      places.length === 0 &&
-      earlier &&
-      !/\b(?:anywhere|elsewhere|(?:who|where) else)\b/.test(sentence.text)
-    ) {
-      places = [...earlier.venues, ...earlier.vendors];
-    }
-    if (
-      places.length === 0 &&
-      at === thread.length - 1 &&
-      ABOUT_A_PLACE.includes(theme) &&
-      theme !== earlier?.theme &&
-      POINTS_AT_A_PLACE.test(sentence.text)
-    ) {
-      places = placeInMind(stock, question);
-    }
-    earlier = {
-      ...request,
-      stock,
-      time,
-      limit,
-      day,
-      theme,
-      wish: earlier ? mergeWishes(earlier.wish, request.wish) : request.wish,
-      strangers: request.strangers.length > 0 ? request.strangers : (earlier?.strangers ?? []),
-      venues: places.filter(isVenue),
-      vendors: places.filter(isVendor),
-      shown: [...shown],
-    };
-    reply = answer(earlier);
-    shown.push(reply.citedIds);
+    const shown = replies.map(({ citedIds }) => citedIds);
+    const lastTurns = at === thread.length - 1 ? question.turns.slice(-2) : [];
+    enquiry = enquire(request, enquiry, { stock, time, limit, shown }, lastTurns);
+    replies.push(answer(enquiry));
   }
-  return { text: reply.text, citedIds: groundIds(stock.guide, question, reply.citedIds) };
+  const { text = "", citedIds = [] } = replies.at(-1) ?? {};
+  return { text, citedIds: groundIds(stock.guide, question, citedIds) };
 }

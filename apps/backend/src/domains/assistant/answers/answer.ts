@@ -47,7 +47,7 @@ function answerAboutShown({
     };
   });
   return picks.length > 0
-    ? present("Tap a card to save it or find the way there.", picks)
+    ? present(picks.length > 1 ? "Here's where they are:" : "Here it is:", picks)
     : undefined;
 }
 
@@ -89,7 +89,7 @@ export function answer(enquiry: Enquiry): Answer {
       );
     case "missing":
       return say(
-        `I can't find ${anyOf(strangers.slice(0, 3).map((words) => `“${words}”`))} in the guide. Dealers bring more than they list, so it may still be worth asking around.`
+        `I can't find ${anyOf(strangers.slice(0, 3).map((words) => `“${words.join(" ")}”`))} in the guide. Dealers bring more than they list, so it may still be worth asking around.`
       );
     case "greeting":
       return say(`Hello! ${WHAT_I_DO} What are you hunting for?`);
@@ -101,6 +101,11 @@ export function answer(enquiry: Enquiry): Answer {
         say(`I only know about this show, so I can't help with that. ${WHAT_I_DO}`)
       );
     case "unclear":
-      return answerAboutPlace(enquiry) ?? say(`I'm not sure what you're after. ${WHAT_I_DO}`);
+      return (
+        answerAboutPlace(enquiry) ??
+        say(
+          `I'm not sure what you're after, so try naming a piece, a style or a venue. ${WHAT_I_DO}`
+        )
+      );
   }
 }

@@ -2,6 +2,7 @@ import type { ShowTime } from "@antique-show/shared/hours";
 import type { PriceLimit } from "@antique-show/shared/price-limit";
 import type { Vendor, Venue } from "@antique-show/types";
 
+import type { Form } from "../reading/read-form.ts";
 import type { Request } from "../reading/read-request.ts";
 import type { Stock } from "../stock/stock.ts";
 
@@ -12,6 +13,7 @@ export interface Enquiry extends Request {
   stock: Stock;
   time: ShowTime;
   limit: PriceLimit;
+  form: Form | undefined;
   venues: Venue[];
   vendors: Vendor[];
   day: string | undefined;

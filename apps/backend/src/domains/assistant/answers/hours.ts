@@ -97,9 +97,11 @@ export const shoppingVenues = ({ stock: { guide } }: Enquiry): Venue[] =>
     .sort((a, b) => guide.vendorsAt(b.id).length - guide.vendorsAt(a.id).length);
 
 function unknownName({ strangers, sentence }: Enquiry): string {
-  const name = strangers.find((words) =>
-    new RegExp(`\\b(?:does|is|at|for|into)(?: the)? ${words}\\b`).test(sentence.typed.join(" "))
-  );
+  const name = strangers
+    .map((run) => run.join(" "))
+    .find((words) =>
+      new RegExp(`\\b(?:does|is|at|for|into)(?: the)? ${words}\\b`).test(sentence.typed.join(" "))
+    );
   return name ? `I can't find “${name}” in the guide. ` : "";
 }
 

@@ -1,7 +1,7 @@
 import { groupBy } from "@antique-show/shared/guide";
 import { meetsLimit } from "@antique-show/shared/price-limit";
 
-import { type Facet, isOfSubject, type Wish } from "../reading/wish.ts";
+import { type Facet, isOfSubject, widerSubject, type Wish } from "../reading/wish.ts";
 import type { Piece } from "../stock/stock.ts";
 import type { Enquiry } from "./enquiry.ts";
 import { allOf, anyOf } from "./wording.ts";
@@ -62,7 +62,7 @@ function loosenings(facets: Facet[]): Facet[][] {
   ];
 }
 
-export function findMatches({ stock, wish, limit, venues, vendors }: Enquiry): Matches {
+function matchSubjects({ stock, limit, venues, vendors }: Enquiry, wish: Wish): Matches {
   const { subjects, facets, unwanted } = wish;
   const candidates = stock.pieces.filter(
     (piece) =>
@@ -95,5 +95,24 @@ export function findMatches({ stock, wish, limit, venues, vendors }: Enquiry): M
   return exact;
 }
 
-export const pricesOf = (pieces: Piece[]): number[] =>
-  pieces.flatMap(({ item }) => item.price ?? []).sort((a, b) => a - b);
+/** What meets the wish, or else the nearest thing to it. The limit is never loosened. */
+export function findMatches(enquiry: Enquiry): Matches {
+  const { wish, stock } = enquiry;
+  const isStocked =
+    wish.subjects.length === 0 ||
+    stock.pieces.some((piece) => wish.subjects.some((subject) => isOfSubject(piece, subject)));
+  return isStocked || wish.purpose
+    ? matchSubjects(enquiry, wish)
+    : {
+        ...matchSubjects(enquiry, { ...wish, subjects: wish.subjects.map(widerSubject) }),
+        isExact: false,
+        atAnyPrice: [],
+      };
+}
+
+export const pricedOf = (pieces: Piece[]): Piece[] =>
+  pieces.filter(({ item }) => item.price !== null);
+
+/** In rising order. */
+export const pricesOf = (pieces: Piece[]): Float64Array =>
+  new Float64Array(pricedOf(pieces).map(({ item }) => Number(item.price))).sort();

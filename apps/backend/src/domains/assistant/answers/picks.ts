@@ -1,8 +1,9 @@
+import { groupBy } from "@antique-show/shared/guide";
 import { formatMoney } from "@antique-show/shared/money";
 import { readVendorTags } from "@antique-show/types";
 
 import { styleLabel } from "../reading/facets.ts";
-import { isOfSubject } from "../reading/wish.ts";
+import { isOfSubject, type Wish } from "../reading/wish.ts";
 import type { Piece } from "../stock/stock.ts";
 import { type Enquiry, MAX_PICKS } from "./enquiry.ts";
 import { pricesOf } from "./matches.ts";
@@ -10,50 +11,59 @@ import { allOf } from "./wording.ts";
 
 const FEWEST_FOR_A_USUAL_PRICE = 5;
 
+/** How many of the best are looked at closely. */
+const SHORTLIST = 30;
+
+function bestOf(pieces: Piece[], fit: (piece: Piece) => number): Piece[] {
+  const byFit = [...groupBy(pieces, fit)].sort(([a], [b]) => b - a);
+  return byFit.flatMap(([, equals]) => equals.slice(0, SHORTLIST)).slice(0, SHORTLIST);
+}
+
 /** The best few, from different dealers, and one of each subject where several were asked for. */
-export function choosePicks({ wish }: Enquiry, pieces: Piece[]): Piece[] {
-  const liked = [...wish.facets, ...wish.hints];
+export function choosePicks({ subjects, facets, hints }: Wish, pieces: Piece[]): Piece[] {
+  const liked = [...facets, ...hints];
+  const likes = (piece: Piece) => liked.reduce((sum, { has }) => sum + Number(has(piece)), 0);
   const fit = (piece: Piece) =>
-    4 * liked.filter(({ has }) => has(piece)).length +
-    3 * Number(wish.subjects.some(({ members }) => members[0] === piece.kind)) +
+    4 * likes(piece) +
+    3 * Number(subjects.some(({ members }) => members[0] === piece.kind)) +
     2 * Number(piece.item.price !== null) +
-    Number(piece.item.photoUrl !== "") +
-    // A piece's first style and colour are its main ones.
-    liked.filter(({ has }) =>
-      has({ ...piece, style: piece.style.slice(0, 1), colours: piece.colours.slice(0, 1) })
-    ).length;
-  const ranked = pieces
-    .map((piece) => ({ piece, fit: fit(piece) }))
-    .sort((a, b) => b.fit - a.fit)
-    .map(({ piece }) => piece);
-  const shelves = wish.subjects
-    .map((subject) => ranked.filter((piece) => isOfSubject(piece, subject)))
-    .filter((shelf) => shelf.length > 0);
+    Number(piece.item.photoUrl !== "");
+  // A piece's first style and colour are its main ones.
+  const mainLikes = (piece: Piece) =>
+    likes({ ...piece, style: piece.style.slice(0, 1), colours: piece.colours.slice(0, 1) });
+  const shelves = (
+    subjects.length > 1
+      ? subjects.map((subject) => pieces.filter((piece) => isOfSubject(piece, subject)))
+      : [pieces]
+  )
+    .filter((shelf) => shelf.length > 0)
+    .map((shelf) => bestOf(shelf, fit));
 
   const picks: Piece[] = [];
+  const isNewDealer = (piece: Piece) => picks.every(({ vendor }) => vendor !== piece.vendor);
+  const closeFit = (piece: Piece) =>
+    fit(piece) + mainLikes(piece) + 1.5 * Number(isNewDealer(piece));
   for (let turn = 0; turn < MAX_PICKS; turn++) {
-    const left = [...(shelves[turn % shelves.length] ?? []), ...ranked].filter(
-      (piece) => !picks.includes(piece)
-    );
-    const [best] = left;
-    const fromAnotherDealer = left
-      .slice(0, 10)
-      .find(
-        (piece) =>
-          best &&
-          fit(piece) >= fit(best) - 1 &&
-          picks.every(({ vendor }) => vendor !== piece.vendor)
-      );
-    picks.push(...[fromAnotherDealer ?? best].filter((piece) => piece !== undefined));
+    const left = [shelves[turn % shelves.length] ?? [], shelves.flat()]
+      .map((shelf) => shelf.filter((piece) => !picks.includes(piece)))
+      .find((shelf) => shelf.length > 0);
+    picks.push(...bestOf(left ?? [], closeFit).slice(0, 1));
   }
   return picks;
 }
 
 /** True things to say for a pick, most telling first. */
-function reasonsFor({ stock, wish, limit }: Enquiry, pick: Piece, among: Piece[]): string[] {
+function reasonsFor(
+  { stock, wish, limit }: Enquiry,
+  pick: Piece,
+  among: Piece[],
+  allPrices: Float64Array
+): string[] {
   const { item, vendor, style, colours } = pick;
   const money = (amount: number) => formatMoney(amount, stock.guide.show.currency);
-  const prices = pricesOf(among.filter(({ kind }) => !wish.purpose || kind === pick.kind));
+  const prices = wish.purpose
+    ? pricesOf(among.filter(({ kind }) => kind === pick.kind))
+    : allPrices;
   const usual = prices.length >= FEWEST_FOR_A_USUAL_PRICE ? (prices[prices.length >> 1] ?? 0) : 0;
   const echo = wish.hints.find(
     (hint) => hint.field === "colour" && hint.has(pick) && !wish.facets.includes(hint)
@@ -80,11 +90,12 @@ function reasonsFor({ stock, wish, limit }: Enquiry, pick: Piece, among: Piece[]
 /** A line for each pick, each with a different sort of reason where there is one. */
 export function describePicks(enquiry: Enquiry, picks: Piece[], among: Piece[]) {
   const { currency } = enquiry.stock.guide.show;
+  const prices = pricesOf(among);
   const used = new Set<string>();
   const sortOf = (reason: string) => reason.split(" ", 2).join(" ");
   return picks.map((pick) => {
     const { item, vendor } = pick;
-    const reasons = reasonsFor(enquiry, pick, among);
+    const reasons = reasonsFor(enquiry, pick, among, prices);
     const reason =
       reasons.find((one) => !used.has(sortOf(one))) ??
       reasons[0] ??

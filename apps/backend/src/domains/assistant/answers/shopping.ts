@@ -5,16 +5,10 @@ import { isOfSubject } from "../reading/wish.ts";
 import type { Piece } from "../stock/stock.ts";
 import { answerFromSpecialities, answerWhichVenue, answerWhoSells } from "./dealers.ts";
 import { type Enquiry, MAX_PICKS, unseen } from "./enquiry.ts";
-import { describeWish, findMatches, type Matches, pricesOf } from "./matches.ts";
+import { describeWish, findMatches, type Matches, pricedOf, pricesOf } from "./matches.ts";
 import { choosePicks, describePicks } from "./picks.ts";
 import { allOf, count, limitText, present, say } from "./wording.ts";
 
-const WHAT_PRICE =
-  /\b(?:how (?:much|expensive|pricey)|worth|cost|price(?! range is)|pricing|go for|going for|going rate|expect to (?:pay|spend))\b(?<!(?:good|low|best|any|that|same) price)/;
-const WHO_SELLS =
-  /(?:^|, |\b(?:and|so|know|me) )whos?\b|\b(?:dealer|vendor|seller|booth|stall|specialist|speciali[sz]e)\b|\b(?:which|what|any) (?:shop|store)\b/;
-const WHICH_VENUE =
-  /\b(?:venue|(?:which|what|best) (?:place|field|barn|tent|market|area)|where should (?:i|we) (?:go|start|head))\b/;
 const CHEAPER =
   /\b(?:cheaper|less expensive|lower|more affordable|too (?:expensive|pricey|much|dear))\b/;
 const DEARER = /\b(?:pricier|dearer|more expensive|fancier)\b/;
@@ -72,9 +66,7 @@ function opening(enquiry: Enquiry, matches: Matches, picks: Piece[]): string {
 }
 
 function byPrice(pieces: Piece[]): Piece[] {
-  return pieces
-    .filter(({ item }) => item.price !== null)
-    .sort((a, b) => Number(a.item.price) - Number(b.item.price));
+  return pricedOf(pieces).sort((a, b) => Number(a.item.price) - Number(b.item.price));
 }
 
 function answerWhatPrice(enquiry: Enquiry, { pieces, wish }: Matches): Answer | undefined {
@@ -113,7 +105,7 @@ function answerBeyond(
   return beyond.length > 0
     ? present(
         `Yes, here's what I have ${side} ${money(enquiry, edge)}:`,
-        describePicks(enquiry, choosePicks(enquiry, beyond), pieces)
+        describePicks(enquiry, choosePicks(wish, beyond), pieces)
       )
     : present(
         `No, ${money(enquiry, ordered[0]?.item.price ?? 0)} is the ${end} price among the ${describeWish(wish)}${scopeOf(enquiry)}:`,
@@ -125,9 +117,12 @@ function answerByPrice(enquiry: Enquiry, matches: Matches): Answer | undefined {
   const { text } = enquiry.sentence;
   const direction = CHEAPER.test(text) ? -1 : DEARER.test(text) ? 1 : undefined;
   const beyond = direction && answerBeyond(enquiry, matches, direction);
+  if (beyond) {
+    return beyond;
+  }
   const isDearest = direction === 1 || DEAREST.test(text);
-  if (beyond ?? !(isDearest || direction || CHEAPEST.test(text))) {
-    return beyond ?? (WHAT_PRICE.test(text) ? answerWhatPrice(enquiry, matches) : undefined);
+  if (!isDearest && !direction && !CHEAPEST.test(text)) {
+    return enquiry.form === "prices" ? answerWhatPrice(enquiry, matches) : undefined;
   }
   const priced = byPrice(matches.pieces);
   const picks = (isDearest ? priced.reverse() : priced).slice(0, MAX_PICKS);
@@ -142,7 +137,7 @@ function answerWithPicks(enquiry: Enquiry, matches: Matches): Answer {
   if (left.length === 0) {
     return say(`That's all the ${describeWish(matches.wish)} I can find${scopeOf(enquiry)}.`);
   }
-  const picks = choosePicks(enquiry, left);
+  const picks = choosePicks({ ...enquiry.wish, subjects: matches.wish.subjects }, left);
   const lead =
     left.length < matches.pieces.length
       ? `Here are more ${describeWish(matches.wish)}${scopeOf(enquiry)}:`
@@ -156,7 +151,6 @@ function answerWithPicks(enquiry: Enquiry, matches: Matches): Answer {
 
 export function answerShopping(enquiry: Enquiry): Answer {
   const matches = findMatches(enquiry);
-  const { text } = enquiry.sentence;
   if (matches.pieces.length === 0) {
     return answerFromSpecialities(enquiry) ?? say(nothingExact(enquiry, matches));
   }
@@ -164,11 +158,11 @@ export function answerShopping(enquiry: Enquiry): Answer {
     return answerWithPicks(enquiry, matches);
   }
   const isOpenToAll = enquiry.vendors.length === 0;
-  if (isOpenToAll && WHO_SELLS.test(text)) {
+  if (isOpenToAll && enquiry.form === "sellers") {
     return answerWhoSells(enquiry, matches);
   }
   // Under a limit a venue gets no card, so its pieces answer instead.
-  if (isOpenToAll && WHICH_VENUE.test(text) && scopeOf(enquiry) === "") {
+  if (isOpenToAll && enquiry.form === "venues" && scopeOf(enquiry) === "") {
     return answerWhichVenue(enquiry, matches);
   }
   return answerByPrice(enquiry, matches) ?? answerWithPicks(enquiry, matches);

@@ -170,7 +170,7 @@ export function answerOverview(enquiry: Enquiry): Answer {
       datesText(guide.show),
       size,
       guide.show.notes,
-      "\n\nYou'll see the most at the biggest venues:",
+      picks.length > 0 && "\n\nYou'll see the most at the biggest venues:",
     ]
       .filter(Boolean)
       .join(" ")

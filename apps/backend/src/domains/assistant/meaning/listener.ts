@@ -58,14 +58,20 @@ export async function openListener(folder: string): Promise<Listen> {
   const compareToLines = await comparerFor(LINES);
   const compareToGists = await comparerFor(GISTS);
   // The tokenizer keeps common words whole, which makes it a dictionary of everyday English.
-  const isCommon = (word: string) => tokenizer.token_to_id(word) !== undefined;
+  const isCommon = (word: string) =>
+    [
+      word,
+      singular(word),
+      word.replace(/(?<=.{5})(?:ing|ly)$/, ""),
+      word.replace(/(?<=.{5})ing$/, "ed"),
+    ].some((form) => tokenizer.token_to_id(form) !== undefined);
 
   return async (text) => {
     const gist = gistOf(text);
     return {
       closeness: await compareToLines(text),
       gistCloseness: gist ? await compareToGists(gist) : [],
-      rareWords: splitWords(text).filter((word) => !isCommon(word) && !isCommon(singular(word))),
+      rareWords: splitWords(text).filter((word) => !isCommon(word)),
     };
   };
 }

@@ -30,6 +30,7 @@ export const NEEDS = [
     ["chest of drawers", "wardrobe"],
     "somewhere to put my sweaters, shirts and socks"
   ),
+  need("hanging coats", ["wardrobe"], "somewhere to hang jackets and dresses"),
   need(
     "keeping books",
     ["bookcase", "shelf", "cabinet", "bookends"],
@@ -43,7 +44,7 @@ export const NEEDS = [
   need(
     "keeping jewellery",
     ["jewellery box", "box", "tray"],
-    "somewhere to keep my rings, keys and trinkets"
+    "somewhere to keep my rings and trinkets"
   ),
   need(
     "holding a TV or records",
@@ -61,7 +62,8 @@ export const NEEDS = [
     "family meals",
     ["dining table"],
     "something big for the whole family to eat dinner at",
-    "something to gather around at Thanksgiving"
+    "something to gather around at Thanksgiving",
+    "we have nothing to eat on"
   ),
   need(
     "working or writing at",
@@ -80,7 +82,8 @@ export const NEEDS = [
     "lighting a room",
     ["lamp", "chandelier", "sconce", "lantern"],
     "my room is too dark, I want to brighten a dim corner",
-    "something to read by at night"
+    "something to read by at night",
+    "brighten a gloomy hall or landing"
   ),
   need(
     "hanging overhead",
@@ -88,6 +91,18 @@ export const NEEDS = [
     "something to hang from the ceiling above the dining table or kitchen island"
   ),
   need("umbrellas and walking sticks", ["crock", "urn"], "an umbrella stand"),
+  need(
+    "fruit or odds and ends",
+    ["bowl", "basket", "platter", "tray"],
+    "something to put apples or sweets in",
+    "somewhere to drop my keys, coins and mail by the door"
+  ),
+  need(
+    "a den",
+    ["armchair", "decanter", "sign", "radio"],
+    "something for a man cave, study or games room"
+  ),
+  need("pets", ["basket", "blanket", "quilt"], "something for my cat or dog to sleep in"),
   need("candlelight", ["candlestick", "lantern"], "something to hold candles"),
   need("a bare floor", ["rug"], "something soft underfoot to cover cold floorboards"),
   need(
@@ -103,7 +118,12 @@ export const NEEDS = [
     "something to check my reflection, hair and make-up in",
     "make a small room look bigger"
   ),
-  need("telling the time", ["clock", "watch"], "a timepiece that ticks and chimes"),
+  need(
+    "telling the time",
+    ["clock", "watch"],
+    "a timepiece that ticks and chimes",
+    "an alarm to wake me up"
+  ),
   need(
     "holding flowers",
     ["vase", "pitcher", "crock"],
@@ -172,6 +192,7 @@ export const NEEDS = [
   need("keeping cool", ["hand fan", "parasol", "hat"], "something to cool me down in the heat"),
   need("carrying your things", ["handbag"], "something to carry my phone, keys and wallet in"),
   need("wearing round the neck", ["necklace", "scarf"], "something to wear around my neck"),
+  need("the head", ["hat"], "something to wear on my head at the races"),
   need("the wrist", ["bracelet", "watch"], "something to wear on my wrist or arm"),
   need("the ears", ["earrings"], "something for pierced ears"),
   need(
@@ -191,6 +212,7 @@ export const NEEDS = [
     "dressing up",
     ["earrings", "necklace", "clutch", "brooch"],
     "something to wear to a wedding, party or gala",
+    "something for a night out, prom or New Year's Eve",
     "something old for the bride"
   ),
   need(
@@ -250,7 +272,7 @@ export const GIFTS: [words: RegExp, gift: Need][] = [
     { purpose: "a home gift", kinds: ["vase", "candlestick", "decanter", "platter"] },
   ],
   [
-    /\b(?:dad|father|husband|boyfriend|brother|son|grandpa|grandfather|grandad|uncle|nephew|man|men|guy|him)\b/,
+    /\b(?:dad|father|husband|boyfriend|brother|son|grandpa|grandfather|grandad|uncle|nephew|man(?! cave)|men|guy|him)\b/,
     { purpose: "his gift", kinds: ["cufflinks", "watch", "decanter", "tie clip", "tie"] },
   ],
   [

@@ -16,7 +16,13 @@ export interface Impression {
 
 export type Listen = (text: string) => Promise<Impression>;
 
-interface Scored<Sense> {
+/** How near a text has to be to a line, as a cosine. */
+export const POSSIBLE = 0.36;
+export const LIKELY = 0.45;
+export const SURE = 0.52;
+export const CERTAIN = 0.68;
+
+export interface Scored<Sense> {
   sense: Sense;
   score: number;
 }
@@ -30,7 +36,7 @@ const TOPIC_LINE_LIST = TOPICS.flatMap((sense) =>
 /** All that is embedded ahead of time. It does not grow with the catalogue. */
 export const LINES = [...NEED_LINES, ...TOPIC_LINE_LIST].map(({ line }) => line);
 
-const VAGUE_VERBS = wordSet("hold holding keep keeping put store wear wearing set");
+const VAGUE_VERBS = wordSet("hold holding keep keeping put store set");
 
 /** What is left of a text without its frame, on which "something to hold …" is like any other. */
 export function gistOf(text: string): string {

@@ -14,11 +14,11 @@ export const EVERYDAY_WORDS = wordSet(`
   want wants wanted wanna need needs needed look looking looks find finding found search searching seeking hunt hunting after show see seen view browse
   get getting got buy buying purchase pick shop shopping sell sells selling sold sale carry carries stock stocks offer offers deal deals specialise specialize specialises specializes specialising specializing
   recommend recommendation suggest suggestion idea option choice tell know give help list try trying hoping hope wondering think thinking interested prefer love loves adore collect collects collector fan fancy
-  go going goes come comes make made take bring use work works suit match matching fit spend pay afford cost costs run runs expect worth charge
-  please pls plz thanks thank thx hi hello hey ok okay yes yeah well hmm um oh maybe perhaps possibly ideally preferably actually instead again though lol guys yall
+  go going goes come comes make made take open close bring wear wearing use work works suit match matching fit spend pay afford cost costs run runs expect worth charge
+  please pls plz thanks thank thx hi hello hey ok okay yes yeah well hmm um oh maybe perhaps possibly ideally preferably actually instead again though lol tho asap btw guys yall
   gorgeous stunning amazing awesome fabulous wonderful charming stylish chic neat fine rare sturdy comfy comfortable functional working practical reasonable reasonably matching single whole normal regular basic
   good great best better nice lovely beautiful cute cool fun interesting unique unusual special favourite favorite perfect decent proper real genuine authentic original quality statement
-  old older antique vintage new used period era style styled type kind sort colour color coloured colored tone toned shade vibe theme themed inspired ish solid
+  old older antique vintage new used period era style styled type kind sort colour color coloured colored tone toned vibe theme themed inspired ish solid
   big bigger large larger huge small smaller little tiny tall short long wide narrow heavy size sized light dark pale bright deep
   cheap cheaper cheapest inexpensive affordable bargain budget expensive pricey pricier priciest dear dearer price priced pricing range typical typically average usual usually low lower lowest high higher highest end money dollar
   piece item pair set couple collection selection available listed left right now today tomorrow tonight weekend day week year time first second third last early late

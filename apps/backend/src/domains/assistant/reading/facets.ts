@@ -1,7 +1,7 @@
 import { type Item, singular, type Style, type Term } from "@antique-show/types";
 
 import { itemsWith, type Stock } from "../stock/stock.ts";
-import type { Facet } from "./wish.ts";
+import { type Facet, isOfSubject, type Subject } from "./wish.ts";
 
 const STYLE_LABELS: Partial<Record<Style, string>> = {
   "art-deco": "Art Deco",
@@ -19,6 +19,12 @@ export const styleFacet = (style: Style): Facet => ({
   field: "style",
   label: styleLabel(style),
   has: (piece) => piece.style.includes(style),
+});
+
+export const subjectFacet = (subject: Subject): Facet => ({
+  field: `word ${subject.many}`,
+  label: subject.many,
+  has: (piece) => isOfSubject(piece, subject),
 });
 
 /** Met by pieces that are described in these very words. */

@@ -1,12 +1,12 @@
-import { findPhrases, kindsFor, singular, type Term } from "@antique-show/types";
+import { findPhrases, singular, type Term } from "@antique-show/types";
 
 import type { Stock } from "../stock/stock.ts";
 import { isDecadeWord, readAges } from "./ages.ts";
 import { EVERYDAY_WORDS, wordSet } from "./everyday-words.ts";
-import { styleFacet, termFacet, wordFacet } from "./facets.ts";
+import { styleFacet, subjectFacet, termFacet, wordFacet } from "./facets.ts";
 import { LOOSE_NOUNS, LOOSE_STYLES } from "./loose-words.ts";
 import { NAME, type Sentence } from "./sentence.ts";
-import { type Facet, type Subject, subjectOf, type Wish } from "./wish.ts";
+import { categorySubject, type Facet, kindSubject, type Subject, type Wish } from "./wish.ts";
 
 export interface WishReading {
   wish: Wish;
@@ -45,7 +45,7 @@ const SETTINGS = wordSet(
 );
 
 function nounOf({ kind, category }: Term): Subject | undefined {
-  return kind ? subjectOf(kind, kindsFor(kind)) : category && subjectOf(category);
+  return kind ? kindSubject(kind) : category && categorySubject(category);
 }
 
 function readPart(stock: Stock, typed: string[], term: Term | undefined): Part | undefined {
@@ -106,8 +106,20 @@ function readGroups(stock: Stock, { typed, words }: Sentence): Group[] {
 function asGlassware(parts: Part[]): Part | undefined {
   const last = parts.at(-1);
   return last?.typed[0] === "glass" && parts.at(-2)?.facets.length === 0
-    ? { ...last, subject: subjectOf("glassware") }
+    ? { ...last, subject: categorySubject("glassware") }
     : undefined;
+}
+
+/** A "table saw" is no table. */
+function isOtherThing(parts: Part[], { text }: Sentence): boolean {
+  const [before, last] = [parts.at(-2), parts.at(-1)];
+  const word = singular(last?.typed.join(" ") ?? "");
+  const isUnknown = !last?.subject && last?.facets.length === 0 && !SETTINGS.has(word);
+  return (
+    isUnknown &&
+    before?.subject !== undefined &&
+    text.includes(`${before.typed.join(" ")} ${word} ,`)
+  );
 }
 
 /** Sorts a sentence's words into what is wanted, what is not, and what merely sets the scene. */
@@ -117,6 +129,15 @@ export function readWish(stock: Stock, sentence: Sentence): WishReading {
   let isAfterWanted = false;
 
   for (const { parts, lead } of readGroups(stock, sentence)) {
+    if (
+      isOtherThing(parts, sentence) &&
+      !OWNED.test(lead) &&
+      !isAfterWanted &&
+      !SOME_THING.test(lead)
+    ) {
+      strangers.push(parts.flatMap(({ typed }) => typed));
+      continue;
+    }
     const head = parts.findLast(({ subject }) => subject) ?? asGlassware(parts);
     const facets = parts.flatMap((part) => part.facets);
     const others = parts.filter((part) => part !== head && part.facets.length === 0);
@@ -126,7 +147,9 @@ export function readWish(stock: Stock, sentence: Sentence): WishReading {
     const isScene: boolean = OWNED.test(lead) || (isRelated && !SHOPPED_FOR.test(lead));
 
     if (UNWANTED.test(lead)) {
-      wish.unwanted.push(...(head ? asWords([head]) : [...facets, ...asWords(others)]));
+      wish.unwanted.push(
+        ...(head?.subject ? [subjectFacet(head.subject)] : [...facets, ...asWords(others)])
+      );
     } else if (head?.subject && !isScene) {
       wish.subjects.push(head.subject);
       const headAt = parts.findIndex(({ typed }) => typed === head.typed);
@@ -143,6 +166,7 @@ export function readWish(stock: Stock, sentence: Sentence): WishReading {
       );
     } else if (head || (isScene && others.length > 0 && !isSetting)) {
       // A navy dress is no reason to rule out what is not navy.
+      wish.facets.push(...facets.filter(({ field }) => !head && field === "style"));
       wish.hints.push(...facets.filter(({ field }) => field !== "material"), ...asWords(others));
     } else {
       wish.facets.push(...facets.filter(({ field }) => !isSetting || field === "style"));

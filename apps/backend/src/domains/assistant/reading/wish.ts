@@ -1,4 +1,4 @@
-import type { Category, Kind } from "@antique-show/types";
+import { type Category, type Kind, KINDS, kindsFor } from "@antique-show/types";
 
 import type { Piece } from "../stock/stock.ts";
 
@@ -42,18 +42,25 @@ const PLURALS: Partial<Record<Category | Kind, string>> = {
 };
 const UNCOUNTED = /ware$|^(?:jewellery|clothing|storage|decor|garden)$/;
 
-export function subjectOf(name: Category | Kind, members = [name]): Subject {
+function subjectOf(name: Category | Kind, members: Subject["members"]): Subject {
   const regular = name.endsWith("s") ? name : name + (/(?:ch|x)$/.test(name) ? "es" : "s");
   return { many: PLURALS[name] ?? (UNCOUNTED.test(name) ? `${name} pieces` : regular), members };
 }
 
+export const categorySubject = (category: Category): Subject => subjectOf(category, [category]);
+export const kindSubject = (kind: Kind): Subject => subjectOf(kind, kindsFor(kind));
+
+/** Chairs for rocking chairs, and otherwise the subject itself. */
+export function widerSubject(subject: Subject): Subject {
+  const [own] = subject.members;
+  const wider = Object.values(KINDS)
+    .flat()
+    .find((kind) => kind !== own && kindsFor(kind).some((one) => one === own));
+  return wider ? kindSubject(wider) : subject;
+}
+
 export function isOfSubject(piece: Piece, { members }: Subject): boolean {
-  return members.some(
-    (member) =>
-      member === piece.kind ||
-      member === piece.titleKind ||
-      piece.categories.some((category) => category === member)
-  );
+  return piece.names.some((name) => members.includes(name));
 }
 
 /** A follow-up changes only what it speaks of. */

@@ -1,3 +1,4 @@
+import { readPriceLimit } from "@antique-show/shared/price-limit";
 import { foldWords, type Vendor, type Venue } from "@antique-show/types";
 import SearchableMap from "minisearch/SearchableMap";
 
@@ -15,6 +16,9 @@ export interface NameMatch {
   end: number;
 }
 
+/** A text's words as they are once a question has been read: "Three Gables" is "3 gable". */
+export const asAsked = (text: string): string[] => foldWords(readPriceLimit(text).rest);
+
 const isSilent = (word: string) => word === "the" || word === "and" || word === ",";
 
 /** Finds venues and vendors by their names, or by the start of them, as people shorten names. */
@@ -24,7 +28,7 @@ export class NameIndex {
   private readonly byStart = new Map<string, { place: Place; missing: number }[]>();
 
   add(place: Place): void {
-    const words = foldWords(place.name).filter((word) => !isSilent(word));
+    const words = asAsked(place.name).filter((word) => !isSilent(word));
     words.forEach((word, at) => {
       const key = words.slice(0, at + 1).join(" ");
       const named = this.byStart.get(key) ?? [];

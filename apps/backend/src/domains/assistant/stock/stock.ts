@@ -1,6 +1,7 @@
 import { type Guide, perGuide } from "@antique-show/shared/guide";
 import { loadSearchIndex, runInSlices, type SearchIndex } from "@antique-show/shared/search";
 import {
+  type Category,
   type Item,
   type Kind,
   type PieceTags,
@@ -10,11 +11,11 @@ import {
 
 import { NameIndex } from "./name-index.ts";
 
-export interface Piece extends PieceTags {
+export interface Piece extends Omit<PieceTags, "categories"> {
   item: Item;
   vendor: Vendor;
-  /** The title can be finer than the tags: a locket tagged "necklace". */
-  titleKind: Kind | undefined;
+  /** Its categories and kinds. The title can be finer than the tags: a locket tagged "necklace". */
+  names: (Category | Kind)[];
 }
 
 /** A catalogue, read for answering questions. */
@@ -36,11 +37,16 @@ function* readStock(guide: Guide, index: SearchIndex): Generator<undefined, Stoc
     const tags = readItemTags(item);
     const titled = readItemTags({ title: item.title, tags: [], colours: [] });
     const agrees = titled.categories.some((category) => tags.categories.includes(category));
+    const { style, colours, materials, categories, kind } = tags;
+    const kinds = [kind, agrees ? titled.kind : undefined].filter((one) => one !== undefined);
     pieces.push({
-      ...tags,
       item,
       vendor: guide.vendorOf(item),
-      titleKind: agrees ? titled.kind : undefined,
+      style,
+      colours,
+      materials,
+      kind,
+      names: [...categories, ...new Set(kinds)],
     });
     yield;
   }
