@@ -70,6 +70,16 @@ describe("on the sample show", () => {
     }
   });
 
+  it.each(["where can i find #", "#", "what does # sell?", "tell me about #"])(
+    "knows names in “%s”",
+    async (frame) => {
+      const places = [...guide.venues, ...guide.vendors.filter((_, index) => index % 6 === 0)];
+      for (const { id, name } of places) {
+        expect.soft((await chat(guide, frame.replace("#", name), now)).citedIds[0], name).toBe(id);
+      }
+    }
+  );
+
   it("answers any jumble of questions with whole sentences and known ids", async () => {
     const words = QUESTIONS.flatMap(({ ask }) => ask.split(" "));
     const jumble = fc.array(

@@ -2,12 +2,13 @@ import { groupBy, type Guide } from "@antique-show/shared/guide";
 import { formatMoney, formatPriceRange } from "@antique-show/shared/money";
 import { meetsLimit } from "@antique-show/shared/price-limit";
 import { boothCode } from "@antique-show/shared/search";
+import { counted } from "@antique-show/shared/words";
 import { type Answer, findTerms, readVendorTags, type Vendor } from "@antique-show/types";
 
 import { styleLabel } from "../reading/facets.ts";
 import { type Enquiry, MAX_PICKS, unseen } from "./enquiry.ts";
 import { describeWish, type Matches, pricesOf } from "./matches.ts";
-import { allOf, count, limitText, present, say } from "./wording.ts";
+import { allOf, limitText, present, say } from "./wording.ts";
 
 /** "at Pecan Barn, booth A1" */
 export function whereIs(guide: Guide, vendor: Vendor): string {
@@ -42,7 +43,7 @@ function presentVendors({ stock, limit }: Enquiry, opening: string, vendors: Ven
 export const answerAboutVendor = (enquiry: Enquiry): Answer =>
   presentVendors(
     enquiry,
-    `${count(enquiry.vendors.length, "dealer")} have a name like that:`,
+    `${counted(enquiry.vendors.length, "dealer")} have a name like that:`,
     enquiry.vendors
   );
 
@@ -90,7 +91,7 @@ export function answerWhoSells(enquiry: Enquiry, { pieces, wish }: Matches): Ans
   }
   const lead = dealers.length > picks.length ? ". I'd start with these:" : ":";
   return present(
-    `${count(dealers.length, `dealer${place} lists`, `dealers${place} list`)} ${what}${lead}`,
+    `${counted(dealers.length, `dealer${place} lists`, `dealers${place} list`)} ${what}${lead}`,
     picks
   );
 }
@@ -101,7 +102,7 @@ export function answerWhichVenue({ stock }: Enquiry, { pieces, wish }: Matches):
     .slice(0, MAX_PICKS)
     .map(([{ id, name }, own]) => ({
       id,
-      line: `${name} has ${own.length}, from ${count(new Set(own.map(({ vendor }) => vendor)).size, "dealer")}`,
+      line: `${name} has ${own.length}, from ${counted(new Set(own.map(({ vendor }) => vendor)).size, "dealer")}`,
     }));
   return present(`For ${describeWish(wish)}, the widest choice is here:`, picks);
 }

@@ -6,11 +6,12 @@ import {
   openStateOf,
   type ShowTime,
 } from "@antique-show/shared/hours";
+import { capitalised, counted } from "@antique-show/shared/words";
 import type { Answer, Hours, Show, Venue } from "@antique-show/types";
 import dayjs from "dayjs";
 
 import { type Enquiry, MAX_PICKS, unseen, venueMeant } from "./enquiry.ts";
-import { allOf, capitalise, count, present, say } from "./wording.ts";
+import { allOf, present, say } from "./wording.ts";
 
 const MAX_RUNS = 4;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -29,7 +30,7 @@ export const dayText = (date: string, time: ShowTime) =>
 export const defaultDay = ({ date, show }: ShowTime) =>
   date < show.startDate ? show.startDate : date;
 
-export const datesText = (show: Show) =>
+const datesText = (show: Show) =>
   `${show.seasonName} runs from ${formatDay(show.startDate)} to ${formatDay(show.endDate)}.`;
 
 /** Sorts as times do, with a close after midnight last. */
@@ -66,7 +67,7 @@ export function venueHoursText(venue: Venue, { time, day }: Enquiry): string {
   const hours = isShowDate(time.show, date) && hoursText(venue, date);
   if (hours) {
     const now = isOpen(openStateOf(venue, time)) ? " It's open now." : " It's closed right now.";
-    return `${capitalise(dayText(date, time))}, ${venue.name} is open ${hours}.${date === time.date ? now : ""}`;
+    return `${capitalised(dayText(date, time))}, ${venue.name} is open ${hours}.${date === time.date ? now : ""}`;
   }
   const schedule = scheduleText(venue, time.date) || scheduleText(venue, "");
   return `${venue.name} isn't open ${dayText(date, time)}. Its hours are:${schedule}`;
@@ -123,9 +124,13 @@ export function answerHours(enquiry: Enquiry): Answer {
   if (open.length === 0 || unknownName(enquiry)) {
     return say(open.length > 0 ? dates : `${dates} No shopping venue is listed as open ${when}.`);
   }
+  const asksForDates =
+    !time.isRunning || (!day && /\b(?:show|date|day|fair|long)\b/.test(sentence.text));
   const first = (one: Venue) => hoursOn(one, date)[0]?.open ?? "";
   const last = (one: Venue) => hoursOn(one, date).map(closingKey).sort().at(-1) ?? "";
-  const [which, ordered] = /\b(?:late|latest|evening|night|tonight|after)\b/.test(sentence.text)
+  const [which, ordered] = /\b(?:close|late|latest|evening|night|tonight|after)\b/.test(
+    sentence.text
+  )
     ? [
         "These close last",
         open.toSorted((a, b) => Number(last(b) > last(a)) - Number(last(b) < last(a))),
@@ -134,7 +139,7 @@ export function answerHours(enquiry: Enquiry): Answer {
       ? ["These open first", open.toSorted((a, b) => first(a).localeCompare(first(b)))]
       : ["Hours vary, and these are the biggest", open];
   return present(
-    `${dates} ${count(open.length, "shopping venue is", "shopping venues are")} open ${when}. ${which}:`,
+    `${asksForDates ? `${dates} ` : ""}${counted(open.length, "shopping venue is", "shopping venues are")} open ${when}. ${which}:`,
     unseen(enquiry, ordered, ({ id }) => id)
       .slice(0, MAX_PICKS)
       .map((one) => ({ id: one.id, line: `${one.name}: ${hoursText(one, date) || "open now"}` }))

@@ -5,11 +5,10 @@ import { readVendorTags } from "@antique-show/types";
 import { styleLabel } from "../reading/facets.ts";
 import { isOfSubject, type Wish } from "../reading/wish.ts";
 import type { Piece } from "../stock/stock.ts";
+import { whereIs } from "./dealers.ts";
 import { type Enquiry, MAX_PICKS } from "./enquiry.ts";
 import { pricesOf } from "./matches.ts";
 import { allOf } from "./wording.ts";
-
-const FEWEST_FOR_A_USUAL_PRICE = 5;
 
 /** How many of the best are looked at closely. */
 const SHORTLIST = 30;
@@ -52,56 +51,44 @@ export function choosePicks({ subjects, facets, hints }: Wish, pieces: Piece[]):
   return picks;
 }
 
-/** True things to say for a pick, most telling first. */
-function reasonsFor(
-  { stock, wish, limit }: Enquiry,
-  pick: Piece,
-  among: Piece[],
-  allPrices: Float64Array
-): string[] {
+/** True things to say for a pick, those nearest to the question first. */
+function reasonsFor({ stock, wish, limit }: Enquiry, pick: Piece, prices: Float64Array): string[] {
   const { item, vendor, style, colours } = pick;
-  const money = (amount: number) => formatMoney(amount, stock.guide.show.currency);
-  const prices = wish.purpose
-    ? pricesOf(among.filter(({ kind }) => kind === pick.kind))
-    : allPrices;
-  const usual = prices.length >= FEWEST_FOR_A_USUAL_PRICE ? (prices[prices.length >> 1] ?? 0) : 0;
+  const met = wish.facets.filter(({ has, field }) => has(pick) && !field.startsWith("word"));
   const echo = wish.hints.find(
-    (hint) => hint.field === "colour" && hint.has(pick) && !wish.facets.includes(hint)
+    (hint) => hint.field === "colour" && hint.has(pick) && !met.includes(hint)
   );
-  const siblings = among.filter((other) => other.vendor === vendor).length - 1;
-  const speciality = readVendorTags(vendor).style.find((one) => style.includes(one));
-  const spare = (limit.max ?? 0) - (item.price ?? Infinity);
+  const speciality = readVendorTags(vendor)
+    .style.map(styleLabel)
+    .find((one) => met.some(({ label }) => label === one));
+  const spare = Math.round(((limit.max ?? 0) - (item.price ?? Infinity)) * 100) / 100;
   const isOneOfMany = prices.length > 1 && !wish.purpose;
   return [
     echo && `It picks up the ${echo.label} you mentioned`,
     isOneOfMany && item.price === prices[0] && "None of them costs less",
-    speciality && `They specialise in ${styleLabel(speciality)} pieces`,
-    item.price !== null &&
-      item.price < usual &&
-      `That's below the ${money(usual)} that is typical of these`,
-    spare > 0 && `It leaves you ${money(Math.round(spare * 100) / 100)} to spare`,
-    siblings > 0 && `They have ${siblings} more to compare it with`,
-    isOneOfMany && item.price === prices.at(-1) && "It's the top of the range",
-    style.length > 0 && `Pick this one for the ${allOf(style.map(styleLabel))} look`,
-    colours.length > 0 && `Pick this one if you like ${allOf(colours)}`,
+    met.length > 0 && `It's ${allOf(met.map(({ label }) => label))}, as you asked`,
+    speciality && `They specialise in ${speciality} pieces`,
+    spare > 0 && `It leaves ${formatMoney(spare, stock.guide.show.currency)} of your budget`,
+    isOneOfMany && item.price === prices.at(-1) && "At the top of the range",
+    style.length > 0 && `Good for the ${allOf(style.map(styleLabel))} look`,
+    colours.length > 0 && `Pick it if you like ${allOf(colours)}`,
   ].filter((reason) => typeof reason === "string");
 }
 
 /** A line for each pick, each with a different sort of reason where there is one. */
 export function describePicks(enquiry: Enquiry, picks: Piece[], among: Piece[]) {
-  const { currency } = enquiry.stock.guide.show;
+  const { guide } = enquiry.stock;
   const prices = pricesOf(among);
   const used = new Set<string>();
-  const sortOf = (reason: string) => reason.split(" ", 2).join(" ");
+  const sortOf = (reason: string) => reason.slice(0, 4);
   return picks.map((pick) => {
     const { item, vendor } = pick;
-    const reasons = reasonsFor(enquiry, pick, among, prices);
-    const reason =
-      reasons.find((one) => !used.has(sortOf(one))) ??
-      reasons[0] ??
-      `They're at ${enquiry.stock.guide.venueOf(vendor).name}`;
-    used.add(sortOf(reason));
-    const price = item.price === null ? "price on request" : formatMoney(item.price, currency);
-    return { id: item.id, line: `${item.title}, ${price}, from ${vendor.name}. ${reason}` };
+    const reasons = reasonsFor(enquiry, pick, prices);
+    const reason = reasons.find((one) => !used.has(sortOf(one))) ?? reasons[0];
+    used.add(sortOf(reason ?? ""));
+    const price =
+      item.price === null ? "price on request" : formatMoney(item.price, guide.show.currency);
+    const facts = `${item.title}, ${price}, from ${vendor.name} ${whereIs(guide, vendor)}`;
+    return { id: item.id, line: reason ? `${facts}. ${reason}` : facts };
   });
 }

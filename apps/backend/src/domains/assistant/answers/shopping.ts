@@ -1,4 +1,5 @@
 import { formatMoney } from "@antique-show/shared/money";
+import { counted } from "@antique-show/shared/words";
 import type { Answer } from "@antique-show/types";
 
 import { isOfSubject } from "../reading/wish.ts";
@@ -7,7 +8,7 @@ import { answerFromSpecialities, answerWhichVenue, answerWhoSells } from "./deal
 import { type Enquiry, MAX_PICKS, unseen } from "./enquiry.ts";
 import { describeWish, findMatches, type Matches, pricedOf, pricesOf } from "./matches.ts";
 import { choosePicks, describePicks } from "./picks.ts";
-import { allOf, count, limitText, present, say } from "./wording.ts";
+import { allOf, limitText, present, say } from "./wording.ts";
 
 const CHEAPER =
   /\b(?:cheaper|less expensive|lower|more affordable|too (?:expensive|pricey|much|dear))\b/;
@@ -62,7 +63,7 @@ function opening(enquiry: Enquiry, matches: Matches, picks: Piece[]): string {
     return `${gap}There's just one match for ${what}${scopeOf(enquiry)}:`;
   }
   const lead = pieces.length > picks.length ? ". I'd start with these:" : ":";
-  return `${gap}I found ${count(pieces.length, what, what)}${scopeOf(enquiry)}${lead}`;
+  return `${gap}I found ${counted(pieces.length, what, what)}${scopeOf(enquiry)}${lead}`;
 }
 
 function byPrice(pieces: Piece[]): Piece[] {

@@ -1,12 +1,12 @@
 import { groupBy } from "@antique-show/shared/guide";
 import { isOpen, openStateOf } from "@antique-show/shared/hours";
+import { counted } from "@antique-show/shared/words";
 import { type Answer, type EssentialKind, foldWords, type Venue } from "@antique-show/types";
 
 import { EVERYDAY_WORDS } from "../reading/everyday-words.ts";
 import { type Enquiry, MAX_PICKS, unseen, venueMeant } from "./enquiry.ts";
 import {
   closingKey,
-  datesText,
   dayText,
   defaultDay,
   hoursOn,
@@ -14,7 +14,7 @@ import {
   shoppingVenues,
   venueHoursText,
 } from "./hours.ts";
-import { allOf, count, howFar, nearestFirst, present, say } from "./wording.ts";
+import { allOf, howFar, nearestFirst, present, say } from "./wording.ts";
 
 /** The guide has no menus, so a craving can only be matched to a name. */
 const CRAVINGS: [asked: RegExp, named: RegExp][] = [
@@ -28,7 +28,8 @@ const CRAVINGS: [asked: RegExp, named: RegExp][] = [
   [/\b(?:mexican|tex mex)\b/, /\b(?:taco|cantina|taqueria)\b/],
   [/\b(?:fish|seafood)\b/, /fish\b|\bseafood\b/],
   [/\b(?:camp\w*|tent|rv)\b/, /\b(?:camp\w*|rv)\b/],
-  [/\b(?:hotel|motel)\b/, /\b(?:hotel|motel|inn)\b/],
+  // Any roof will do for a hotel, so that the nearest comes first.
+  [/\b(?:hotel|motel|room)\b/, /^(?!.*\b(?:camp\w*|rv)\b)/],
   [/\b(?:bnb|b b)\b/, /\b(?:breakfast|guesthouse|b b)\b/],
 ];
 const MEALS: [asked: RegExp, servedAt: string][] = [
@@ -57,7 +58,7 @@ export function answerEssential(enquiry: Enquiry, kind: EssentialKind): Answer {
   }
   return say(
     spots.length > 0
-      ? `The guide lists ${count(spots.length, ESSENTIALS[kind])}. ${ON_THE_MAP}`
+      ? `The guide lists ${counted(spots.length, ESSENTIALS[kind])}. ${ON_THE_MAP}`
       : `The guide lists no ${ESSENTIALS[kind]}s.`
   );
 }
@@ -80,7 +81,9 @@ export function answerEatOrStay(enquiry: Enquiry, category: "dining" | "lodging"
   const date = enquiry.day ?? defaultDay(time);
   const meal =
     category === "dining" ? MEALS.find(([asked]) => asked.test(sentence.text))?.[1] : undefined;
-  const asked = sentence.words.filter((word) => !EVERYDAY_WORDS.has(word));
+  const asked = sentence.words.filter(
+    (word) => !EVERYDAY_WORDS.has(word) && !/^[hm]otel$/.test(word)
+  );
   const fit = (venue: Venue) => {
     const name = foldWords(venue.name);
     const isCraved = CRAVINGS.some(
@@ -112,7 +115,7 @@ export function answerEatOrStay(enquiry: Enquiry, category: "dining" | "lodging"
   return picks.length === 0
     ? say(`That's every place to ${verb} in the guide.`)
     : present(
-        `The guide has ${count(places.length, "place")} to ${verb}, though not their ${lacks}. ${near ? `From ${near.name}, I'd` : "I'd"} try:`,
+        `The guide has ${counted(places.length, "place")} to ${verb}, though not their ${lacks}. ${near ? `From ${near.name}, I'd` : "I'd"} try:`,
         picks
       );
 }
@@ -140,7 +143,7 @@ export function answerAboutVenue(enquiry: Enquiry, venue: Venue): Answer {
     .map(([one]) => one);
   const picks = vendors.slice(0, MAX_PICKS - 1);
   const what = {
-    shopping: `has ${count(vendors.length, "dealer")}${wares.length > 0 ? `, and is strongest in ${allOf(wares)}` : ""}`,
+    shopping: `has ${counted(vendors.length, "dealer")}${wares.length > 0 ? `, and is strongest in ${allOf(wares)}` : ""}`,
     dining: "is a place to eat",
     lodging: "is a place to stay",
   }[venue.category];
@@ -162,21 +165,10 @@ export function answerOverview(enquiry: Enquiry): Answer {
     .slice(0, MAX_PICKS)
     .map(({ id, name, admission }) => ({
       id,
-      line: `${name} has ${count(guide.vendorsAt(id).length, "dealer")}${admission && `. Admission: ${admission.replace(/\.$/, "")}`}`,
+      line: `${name} has ${counted(guide.vendorsAt(id).length, "dealer")}${admission && `. Admission: ${admission.replace(/\.$/, "")}`}`,
     }));
-  const size = `It has ${count(guide.vendors.length, "dealer")} at ${count(venues.length, "shopping venue")}.`;
-  return present(
-    [
-      datesText(guide.show),
-      size,
-      guide.show.notes,
-      picks.length > 0 && "\n\nYou'll see the most at the biggest venues:",
-    ]
-      .filter(Boolean)
-      .join(" ")
-      .replace(" \n", "\n"),
-    picks
-  );
+  const size = `The show has ${counted(guide.vendors.length, "dealer")} at ${counted(venues.length, "shopping venue")}.`;
+  return present(picks.length > 0 ? `${size} I'd start with the biggest:` : size, picks);
 }
 
 /** The organisers' own words, when they speak of what was asked. */

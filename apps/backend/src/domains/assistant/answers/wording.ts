@@ -1,6 +1,7 @@
 import { distanceBetween, formatDistance, minutesOnFoot } from "@antique-show/shared/geo";
 import { formatMoney } from "@antique-show/shared/money";
 import type { PriceLimit } from "@antique-show/shared/price-limit";
+import { counted } from "@antique-show/shared/words";
 import type { Answer, Point } from "@antique-show/types";
 
 const LONGEST_WALK_MINUTES = 20;
@@ -8,11 +9,6 @@ const LONGEST_WALK_MINUTES = 20;
 export const allOf = (parts: string[]) => new Intl.ListFormat("en-GB").format(parts);
 export const anyOf = (parts: string[]) =>
   new Intl.ListFormat("en-GB", { type: "disjunction" }).format(parts);
-
-export const count = (n: number, one: string, many = `${one}s`) =>
-  `${n.toLocaleString("en-US")} ${n === 1 ? one : many}`;
-
-export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** An answer with no cards. */
 export const say = (text: string): Answer => ({ text, citedIds: [] });
@@ -41,7 +37,7 @@ export function howFar(from: Point, to: Point): string {
   const metres = distanceBetween(from, to);
   const minutes = minutesOnFoot(metres);
   return minutes <= LONGEST_WALK_MINUTES
-    ? `about ${count(minutes, "minute")} on foot`
+    ? `about ${counted(minutes, "minute")} on foot`
     : `${formatDistance(metres, "mi")} (${formatDistance(metres, "km")}) away`;
 }
 

@@ -13,6 +13,14 @@ const need = (purpose: string, kinds: Kind[], ...lines: string[]) => ({
   lines: [`something for ${purpose}`, ...lines],
 });
 
+export const DRESSING_UP = need(
+  "dressing up",
+  ["earrings", "necklace", "clutch", "brooch"],
+  "something to wear to a wedding, party or gala",
+  "something for a night out, prom or New Year's Eve",
+  "something old for the bride"
+);
+
 /** The model knows little of bare nouns, so each need is also put as visitors would put it. */
 export const NEEDS = [
   need(
@@ -208,13 +216,7 @@ export const NEEDS = [
     "I want to propose to my girlfriend and get engaged",
     "something to wear on my finger"
   ),
-  need(
-    "dressing up",
-    ["earrings", "necklace", "clutch", "brooch"],
-    "something to wear to a wedding, party or gala",
-    "something for a night out, prom or New Year's Eve",
-    "something old for the bride"
-  ),
+  DRESSING_UP,
   need(
     "finishing an outfit",
     ["necklace", "scarf", "earrings"],

@@ -36,12 +36,16 @@ const TOPIC_LINE_LIST = TOPICS.flatMap((sense) =>
 /** All that is embedded ahead of time. It does not grow with the catalogue. */
 export const LINES = [...NEED_LINES, ...TOPIC_LINE_LIST].map(({ line }) => line);
 
+const TELLING_WORDS = wordSet("dark light bright");
 const VAGUE_VERBS = wordSet("hold holding keep keeping put store set");
 
 /** What is left of a text without its frame, on which "something to hold …" is like any other. */
 export function gistOf(text: string): string {
   return splitWords(text)
-    .filter((word) => !EVERYDAY_WORDS.has(singular(word)) && !VAGUE_VERBS.has(word))
+    .filter(
+      (word) =>
+        TELLING_WORDS.has(word) || !(EVERYDAY_WORDS.has(singular(word)) || VAGUE_VERBS.has(word))
+    )
     .join(" ");
 }
 

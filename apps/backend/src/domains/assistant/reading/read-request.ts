@@ -1,6 +1,6 @@
 import { singular } from "@antique-show/types";
 
-import type { Need } from "../meaning/needs.ts";
+import { DRESSING_UP, type Need } from "../meaning/needs.ts";
 import {
   CERTAIN,
   LIKELY,
@@ -47,6 +47,9 @@ const ASKS_FOR_A_THING = /\b(?:something|anything|thing|piece|idea|my|our|store|
 const WANTS_SOMETHING = /\b(?:something|what (?:can|could) i (?:wear|put|get|use))\b/;
 const ASKS_HOW =
   /^(?:how (?:do|can|to|should) (?!(?:i |we )?(?:get|find|buy))|what (?:is|are) (?:my|the (?:history|difference))|what doe .* mean|why|who (?:invented|made|wa))|\bmy\b.*\bworth\b/;
+const GOES_OUT =
+  /\b(?:for|wear to) (?:\w+ ){0,3}(?:party|wedding|gala|prom|ball|new year|night out|date night)\b/;
+const HOSTS = /\b(?:serv|decorat|host|table|centrepiece|centerpiece)/;
 const NARROWS = /^(?:\w+ ){0,3}(?:with|in)\b/;
 const OTHER_MATTERS: Topic[] = ["practical", "unrelated", "advice"];
 
@@ -90,6 +93,12 @@ function asNamedPiece(evidence: Evidence): Verdict {
     : wish;
 }
 
+function asOccasion({ text, wish, keyword }: Evidence): Verdict {
+  return GOES_OUT.test(text) && !HOSTS.test(text) && keyword !== "dining"
+    ? forNeed(wish, DRESSING_UP)
+    : undefined;
+}
+
 function asNarrowing(evidence: Evidence): Verdict {
   const { isFollowUp, text, strangers, keyword } = evidence;
   return isFollowUp && NARROWS.test(text) && strangers.length > 0 && !keyword
@@ -118,9 +127,18 @@ function asCatalogueWords(evidence: Evidence): Verdict {
   return areListed && !isOtherwise ? withStrangers(evidence) : undefined;
 }
 
+/** With nothing else to go on, a name is a question about that place. */
+function asPlace({ named, strangers, wish, topic }: Evidence): Verdict {
+  const isBare = strangers.length + wish.facets.length + wish.hints.length === 0;
+  return named.length > 0 && isBare && !["hours", "admission"].includes(topic.sense)
+    ? "unclear"
+    : undefined;
+}
+
 function asNeed(evidence: Evidence): Verdict {
-  const { wish, strangers, need } = evidence;
-  const isOnlyALook = strangers.length === 0 && wish.facets.length > 0 && need.score < CERTAIN;
+  const { wish, strangers, need, isFollowUp } = evidence;
+  const isOnlyALook =
+    strangers.length === 0 && wish.facets.length > 0 && (isFollowUp || need.score < CERTAIN);
   return isNeed(evidence) && !isOnlyALook ? forNeed(wish, need.sense) : undefined;
 }
 
@@ -161,8 +179,10 @@ const READERS: ((evidence: Evidence) => Verdict | Promise<Verdict>)[] = [
   asNamedPiece,
   asNarrowing,
   asGift,
+  asOccasion,
   byKeyword,
   asCatalogueWords,
+  asPlace,
   asNeed,
   asLook,
   byMeaning,

@@ -107,6 +107,8 @@ export async function readSentence(
     words,
     text: words.join(" "),
     named: names.map(({ places }) => places),
-    impression,
+    // The words of a name would sway the model: a dealer called "… Jewellery" is no wish for any.
+    impression:
+      names.length > 0 ? await listen(typed.join(" ").replaceAll(NAME, "there")) : impression,
   };
 }

@@ -40,7 +40,7 @@ export const SearchResults = memo(function SearchResults({ text }: SearchResults
       </ScreenScroll>
     );
   }
-  const scopes = SCOPES.filter((one) => found[one].length > 0);
+  const scopes = found.items.length > 0 && found.vendors.length > 0 ? SCOPES : SCOPES.slice(0, 1);
   const scope = scopes.includes(chosen) ? chosen : "all";
   return (
     <>
