@@ -1,4 +1,5 @@
 import { finished } from "node:stream/promises";
+import { setImmediate } from "node:timers/promises";
 
 import {
   BadRequestException,
@@ -42,8 +43,11 @@ function explain(error: unknown): HttpException {
 export class PhotoUploadInterceptor implements NestInterceptor {
   private readonly formReader = new FormReader();
   private heldBytes = 0;
+  private lastTurn = Promise.resolve();
 
   async intercept(context: ExecutionContext, next: CallHandler): Promise<Observable<unknown>> {
+    // One upload starts in each turn of the event loop, so that a burst cannot hold up other calls.
+    await (this.lastTurn = this.lastTurn.then(() => setImmediate()));
     const request = context.switchToHttp().getRequest<Request>();
     const response = context.switchToHttp().getResponse<Response>();
     const bytes = Math.min(Number(request.headers["content-length"] ?? MAX_BYTES), MAX_BYTES);
