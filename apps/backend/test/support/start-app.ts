@@ -6,6 +6,7 @@ import type { Catalogue } from "@antique-show/types";
 import type { Type } from "@nestjs/common";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { Test, type TestingModuleBuilder } from "@nestjs/testing";
+import { PARAMS_PROVIDER_TOKEN } from "nestjs-pino";
 import request from "supertest";
 import { vi } from "vitest";
 import writeFileAtomic from "write-file-atomic";
@@ -44,7 +45,9 @@ export async function startApp({ modules = [], catalogue, env, override }: Optio
     await publish(catalogue);
   }
 
-  const builder = Test.createTestingModule({ imports: [AppModule.forRoot(settings, modules)] });
+  const builder = Test.createTestingModule({ imports: [AppModule.forRoot(settings, modules)] })
+    .overrideProvider(PARAMS_PROVIDER_TOKEN)
+    .useValue({ pinoHttp: { level: "silent" } });
   const app = (
     await (override?.(builder) ?? builder).compile()
   ).createNestApplication<NestExpressApplication>({
