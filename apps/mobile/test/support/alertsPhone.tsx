@@ -5,6 +5,7 @@ import { Linking } from "react-native";
 
 import { App } from "@/root/App";
 import { deviceBackgroundLocation } from "@/services/backgroundLocation/backgroundLocation.device";
+import { deviceClock } from "@/services/clock/clock.device";
 import { createDatabase } from "@/services/database/database";
 import { alertLog } from "@/services/database/tables";
 import { deviceLocation } from "@/services/location/location.device";
@@ -48,6 +49,7 @@ export async function anAlertsPhone({ favourites = ["v7"], mustVisits = [] } = {
       await addMustVisit(db, findListing(guide, id), 0);
     }
   });
+  jest.spyOn(deviceClock, "now").mockImplementation(phone.clock.now);
   os.isInFront = phone.foreground.getState;
   const { launch } = phone;
 

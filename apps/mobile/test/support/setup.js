@@ -9,6 +9,10 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// The test renderer has no native views for the bottom sheet to find.
+const { warn } = console;
+console.warn = (...line) => String(line[0]).includes("scrollable node handle") || warn(...line);
+
 notifyManager.setNotifyFunction((notify) => act(notify));
 // The query cache's long timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -2,6 +2,7 @@ import { type Fix, knownAccuracy, wrapDegrees } from "@antique-show/shared/geo";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
+import { deviceClock } from "../clock/clock.device";
 import type { LocationAccess, LocationService } from "./location";
 
 /** On a scale of 0 to 3, where 2 is within 35 degrees. */
@@ -31,7 +32,9 @@ export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
  * every fix look old on a phone whose clock is fast. iOS does the opposite on both counts.
  */
 function toLiveFix(location: Location.LocationObject): Fix {
-  return toFix(Platform.OS === "android" ? { ...location, timestamp: Date.now() } : location);
+  return toFix(
+    Platform.OS === "android" ? { ...location, timestamp: deviceClock.now() } : location
+  );
 }
 
 function toAccess(permission: Location.LocationPermissionResponse): LocationAccess {
