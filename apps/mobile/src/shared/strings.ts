@@ -2,6 +2,9 @@ import { counted } from "@antique-show/shared/words";
 
 export const strings = {
   writeFailed: "Couldn't save that. Free some space on this device and try again.",
+  aiFailed: "Couldn't analyse — try again",
+  ask: "Ask the assistant",
+  search: "Search vendors and items",
   needsConnection: "Needs connection",
   noSettingsPage: "Change this in your browser's settings for this site.",
   save: (name: string) => `Save ${name}`,

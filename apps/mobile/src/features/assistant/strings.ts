@@ -1,3 +1,5 @@
+import { strings as shared } from "@/shared/strings";
+
 export const strings = {
   title: "Assistant",
   greeting: "What are you hunting for?",
@@ -13,7 +15,7 @@ export const strings = {
   placeholder: "Ask a question",
   send: "Send",
   thinking: "Looking through the guide…",
-  failed: "Couldn't analyse — try again",
+  failed: shared.aiFailed,
   earlier: "Show earlier messages",
   clear: "Clear chat",
   confirmClear: {

@@ -1,3 +1,4 @@
+import { strings as shared } from "@/shared/strings";
 import { counted } from "@antique-show/shared/words";
 
 export const strings = {
@@ -10,8 +11,8 @@ export const strings = {
     visual: { title: "Visual search", caption: "Find a piece like it" },
     room: { title: "Room match", caption: "Suit your room" },
   },
-  search: "Search vendors and items",
-  ask: "Ask the assistant",
+  search: shared.search,
+  ask: shared.ask,
   askCaption: "Pieces, prices and venues",
   venues: "Venues",
   venuesCaption: (venues: number, vendors: number) =>

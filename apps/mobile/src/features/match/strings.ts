@@ -1,3 +1,4 @@
+import { strings as shared } from "@/shared/strings";
 import type { Loosening } from "@antique-show/shared/matching";
 import type { Choices, Look, Occasion } from "@antique-show/shared/pairing";
 import { capitalised, counted, listOf } from "@antique-show/shared/words";
@@ -85,7 +86,7 @@ export const strings = {
     denied: "Allow camera/photos in Settings",
     openSettings: "Open Settings",
     unreadable: "Couldn't open that photo. Choose another, or save it as a JPEG first.",
-    failed: "Couldn't analyse — try again",
+    failed: shared.aiFailed,
     retry: "Try again",
     slow: "The signal is slow. Still trying…",
     cancel: "Cancel",
@@ -141,7 +142,7 @@ export const strings = {
     percent: (percent: number) => `${percent}% match`,
     walk: (minutes: number) => `${minutes} min walk`,
     none: "No close matches — try another photo or ask the assistant",
-    ask: "Ask the assistant",
+    ask: shared.ask,
     loosen: (change: Loosening) => `${loosen(change)} (${matches(change.rows)})`,
     title: "Results",
     gone: "This look is no longer here",

@@ -1,6 +1,8 @@
+import { strings as shared } from "@/shared/strings";
+
 export const strings = {
   title: "Results",
-  field: "Search vendors and items",
+  field: shared.search,
   clear: "Clear search",
   preparing: "Getting the guide ready…",
   prompt: "What are you looking for?",
@@ -10,5 +12,5 @@ export const strings = {
   scope: (name: string, count: number) => `${name} (${count.toLocaleString("en-US")})`,
   nothing: "No matches",
   nothingHint: "Try fewer words, or describe it to the assistant.",
-  ask: "Ask the assistant",
+  ask: shared.ask,
 };
