@@ -45,7 +45,7 @@ async function matchAnOutfit(page, stop) {
 async function searchAndAsk(page, stop) {
   await button(page, "Search vendors and items").click();
   await page.getByRole("textbox").fill(SEARCH);
-  await stop("search", button(page, /^Items \(/));
+  await stop("search", button(page, /^All \(/));
   await button(page, "Back").click();
 
   await button(page, "Ask the assistant").click();
