@@ -1,5 +1,6 @@
-import { strings as shared } from "@/shared/strings";
 import { counted } from "@antique-show/shared/words";
+
+import { strings as shared } from "@/shared/strings";
 
 export const strings = {
   fromPhoto: "Start from a photo",

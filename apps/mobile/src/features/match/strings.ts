@@ -1,8 +1,9 @@
-import { strings as shared } from "@/shared/strings";
 import type { Loosening } from "@antique-show/shared/matching";
 import type { Choices, Look, Occasion } from "@antique-show/shared/pairing";
 import { capitalised, counted, listOf } from "@antique-show/shared/words";
 import type { PhotoAdvice, Tags } from "@antique-show/types";
+
+import { strings as shared } from "@/shared/strings";
 
 const FIELDS: Record<keyof Tags, string> = {
   style: "Style",
