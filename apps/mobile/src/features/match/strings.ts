@@ -94,6 +94,11 @@ export const strings = {
     yourPhoto: "Your photo",
   },
   advice: new Map<string, string>(Object.entries(ADVICE)),
+  noOutfit: {
+    title: "We can't see an outfit in this photo",
+    message: "Try one that shows the clothes, worn or laid on a bed.",
+    insist: "Show matches anyway",
+  },
   anotherPhoto: "Try another photo",
   newPhoto: "New photo",
   tags: {

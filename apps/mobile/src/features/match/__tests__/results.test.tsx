@@ -117,6 +117,16 @@ describe("Style match", () => {
     expect(await screen.findByRole("button", { name: "Take photo" })).toBeOnTheScreen();
   });
 
+  it("offers no matches for a clear photo of no outfit, unless she insists", async () => {
+    await renderApp("/", { catalogue, analyse: { ...outfit, advice: ["no-outfit"] } });
+    await press("Style match");
+    await press("Choose from library");
+    expect(await screen.findByText("We can't see an outfit in this photo")).toBeOnTheScreen();
+    expect(resultIds()).toEqual([]);
+    await press("Show matches anyway");
+    await waitFor(() => expect(resultIds()).toHaveLength(4));
+  });
+
   it("shows results when the disk is too full to keep the look", async () => {
     await renderApp("/", { catalogue, analyse: outfit });
     disk.beforeStatement = (sql) => sql.startsWith("insert") && Promise.reject(new Error("full"));
@@ -201,7 +211,7 @@ describe("recent looks", () => {
   });
 
   it("leave out a photo of no outfit", async () => {
-    const phone = await showResults({ ...outfit, advice: ["no-outfit"] });
+    const phone = await showResults({ ...outfit, advice: ["no-outfit", "dark"] });
     await phone.open();
     phone.backend.replies.analyse = tags(["glam"], ["red"], [], WORN);
     await analysePhoto();
