@@ -15,22 +15,25 @@ interface BadgeProps {
 export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
   const { tint } = useColours().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} size={14} ink={tone} />}
-      <Text variant="badge" ink={tone}>
-        {label}
-      </Text>
+    <View style={styles.slot}>
+      <View style={[styles.badge, { backgroundColor: tint }]}>
+        {icon && <Icon name={icon} size={14} ink={tone} />}
+        <Text variant="badge" ink={tone}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Lets the badge hug its label in a column, take a row's alignment, and wrap in either.
+  slot: { flexDirection: "row", maxWidth: "100%" },
   badge: {
     flexDirection: "row",
     alignItems: "center",
-    alignSelf: "flex-start",
+    flexShrink: 1,
     gap: space.xs,
-    maxWidth: "100%",
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderRadius: radius.xs,

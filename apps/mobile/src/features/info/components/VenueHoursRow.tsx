@@ -1,6 +1,6 @@
 import { formatHours } from "@antique-show/shared/hours";
 import type { Venue } from "@antique-show/types";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card, Row, space, Text, Touchable } from "@/design-system";
 import { useAppNavigation } from "@/navigation/routes";
@@ -21,9 +21,7 @@ export function VenueHoursRow({ venue, date }: VenueHoursRowProps) {
       <Touchable style={styles.row} onPress={() => navigation.navigate("Venue", { id: venue.id })}>
         <Row spread wrap>
           <Text variant="subheading">{venue.name}</Text>
-          <View>
-            <OpenBadge venue={venue} />
-          </View>
+          <OpenBadge venue={venue} />
         </Row>
         {venue.hours.length > 0 && <Text>{hours.join(", ") || strings.closed}</Text>}
         {venue.admission !== "" && (

@@ -29,9 +29,7 @@ export function VendorSummary({ vendor }: VendorSummaryProps) {
         <Text variant="figure" ink="brand" accessibilityHint={strings.priceRange}>
           {priceRange}
         </Text>
-        <View>
-          <OpenBadge venue={venue} />
-        </View>
+        <OpenBadge venue={venue} />
       </Row>
       <Row wrap gap="xs">
         {[...new Set(vendor.styleTags)].map((tag) => (
