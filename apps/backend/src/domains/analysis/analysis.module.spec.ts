@@ -33,6 +33,14 @@ describe("photo analysis on the real model", () => {
     expect(advice).toEqual([]);
   });
 
+  it.each([
+    ["white", "grey", { dress: "#f6f5f2", wall: "#e8e8e6" }],
+    ["beige", "brown", { dress: "#c9ad88", wall: "#d9d9d9" }],
+  ])("does not take the folds of a %s dress for %s indoors", async (colour, _shadow, paints) => {
+    const { seen } = await analyse("style", outfitPicture(paints), { light: 0.8 });
+    expect(seen.colours).toEqual([colour]);
+  });
+
   it("reads a very dark photo all the same, with advice", async () => {
     const { seen, advice } = await analyse("style", outfitPicture(), { light: 0.25 });
     expect([seen.colours[0], advice]).toEqual(["red", ["dark"]]);

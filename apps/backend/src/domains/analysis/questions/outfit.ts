@@ -169,7 +169,7 @@ export const OUTFIT_MATERIAL: Question<Material> = {
 };
 
 export const OUTFIT_COLOUR: Question<Colour> = {
-  wordings: ["a person wearing {} clothes", "a {} outfit", "{} clothing"],
+  wordings: ["a {} outfit", "a {} top", "{} trousers", "a {} jacket"],
   looks: {
     black: ["black"],
     white: ["white"],

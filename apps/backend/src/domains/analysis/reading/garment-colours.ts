@@ -7,36 +7,64 @@ import type { Patch } from "./patches.ts";
 import { likeness, nameFits, type Shade } from "./shades.ts";
 
 /** How alike two shades must be to pass for the same surface. */
-const SURFACE_REACH = 4;
+const SURFACE_REACH = 5;
+/** In patches: how far off a like shade is still taken for that surface. */
+const SURFACE_SPAN = 3;
 /** What weighs less is not worth measuring. */
 const NEGLIGIBLE_PATCH = 0.03;
+const NEGLIGIBLE_NEARNESS = 0.01;
 const NEGLIGIBLE_SPOT = 0.0005;
 /** Lets the model's word stand where odd light has moved the pixels far from it. */
-const LEAST_FIT = 0.01;
+const LEAST_FIT = 0.02;
 /** The power to which the whole photo's colour word is raised. */
-const WHOLE_PHOTO_SAY = 0.3;
+const WHOLE_PHOTO_SAY = 0.2;
+/** In its own folds, white looks grey, cream looks beige, and orange and gold look brown. */
+const SHADOW_ALLOWANCE: Partial<Record<Colour, number>> = {
+  white: 1.1,
+  cream: 1.3,
+  orange: 1.3,
+  gold: 1.2,
+  grey: 0.8,
+  beige: 0.85,
+  brown: 0.75,
+};
+
+interface Neighbour {
+  patch: Patch;
+  nearness: number;
+}
+
+function neighboursOf({ column, row }: Patch, patches: readonly Patch[]): Neighbour[] {
+  return patches
+    .map((patch) => {
+      const squaredDistance = (patch.column - column) ** 2 + (patch.row - row) ** 2;
+      return { patch, nearness: Math.exp(-squaredDistance / (2 * SURFACE_SPAN ** 2)) };
+    })
+    .filter(({ nearness }) => nearness > NEGLIGIBLE_NEARNESS);
+}
 
 /**
  * The share of a shade's look-alikes that are clothes. The model keeps notes on the whole picture
- * in blank patches, so a bit of wall may claim to be a dress; the rest of that wall outvotes it.
+ * in blank patches, so a bit of wall may claim to be a dress; the wall around it outvotes it. Only
+ * neighbours count, or a white wall would outvote a white shirt too.
  */
-function wornShare(shade: Shade, patches: readonly Patch[]): number {
+function wornShare(shade: Shade, neighbours: readonly Neighbour[]): number {
   let worn = 0;
   let all = 0.01;
-  for (const { typical, clothes, onEdge, weight } of patches) {
-    const alike = likeness(shade, typical, SURFACE_REACH);
-    worn += onEdge ? 0 : alike * clothes;
-    all += alike * weight;
+  for (const { patch, nearness } of neighbours) {
+    const alike = nearness * likeness(shade, patch.typical, SURFACE_REACH);
+    worn += patch.onEdge ? 0 : alike * patch.clothes;
+    all += alike * patch.weight;
   }
   return worn / all;
 }
 
 /** Each spot of a patch votes for the colours on which its pixels and the model agree. */
-function votesOf(ask: Ask, patch: Patch, patches: readonly Patch[]): [Colour, number][] {
+function votesOf(ask: Ask, patch: Patch, neighbours: readonly Neighbour[]): [Colour, number][] {
   const spots = patch.spots
     .map((shade) => ({
       shade,
-      weight: patch.clothes * patch.focus * wornShare(shade, patches) ** 2,
+      weight: patch.clothes * patch.focus * wornShare(shade, neighbours) ** 3,
     }))
     .filter(({ weight }) => weight > NEGLIGIBLE_SPOT);
   if (spots.length === 0) {
@@ -62,7 +90,7 @@ export function garmentColours(
   const measured = tally(
     patches
       .filter(({ clothes, focus }) => clothes * focus > NEGLIGIBLE_PATCH)
-      .flatMap((patch) => votesOf(ask, patch, patches))
+      .flatMap((patch) => votesOf(ask, patch, neighboursOf(patch, patches)))
   );
   const said = ask(OUTFIT_COLOUR, embedding);
   return measured.length === 0
@@ -70,7 +98,7 @@ export function garmentColours(
     : tally(
         said.map(([colour, share]) => [
           colour,
-          shareOf(measured, colour) * share ** WHOLE_PHOTO_SAY,
+          shareOf(measured, colour) * (SHADOW_ALLOWANCE[colour] ?? 1) * share ** WHOLE_PHOTO_SAY,
         ])
       );
 }

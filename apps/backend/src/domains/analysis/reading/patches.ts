@@ -15,6 +15,8 @@ const BACKDROP_WEIGHT = 5;
 
 /** One square of an outfit photo: its pixels, and what the model makes of it. */
 export interface Patch {
+  column: number;
+  row: number;
   vector: Vector;
   spots: Shade[];
   typical: Shade;
@@ -56,6 +58,8 @@ export function readPatch(ask: Ask, pixels: Uint8Array, vector: Vector, index: n
   const middle = (GRID - 1) / 2;
   const offCentre = Math.hypot((column - middle) / FOCUS.across, (row - middle) / FOCUS.down);
   return {
+    column,
+    row,
     vector,
     spots,
     typical: [median(0), median(1), median(2)],

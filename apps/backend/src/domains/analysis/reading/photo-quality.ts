@@ -57,7 +57,7 @@ export function qualityAdvice(pixels: Uint8Array): PhotoAdvice[] {
 }
 
 /** Lifts a dim photo towards normal exposure, so that white is not read as grey or blue as black. */
-export function brighten(pixels: Uint8Array): Uint8Array {
-  const gain = Math.min(NORMAL_HIGHLIGHTS / highlightsOf(pixels), MOST_GAIN);
+export function brighten(pixels: Uint8Array, highlights = NORMAL_HIGHLIGHTS): Uint8Array {
+  const gain = Math.min(highlights / highlightsOf(pixels), MOST_GAIN);
   return gain > 1 ? pixels.map((value) => Math.min(Math.round(value * gain), 255)) : pixels;
 }

@@ -13,10 +13,13 @@ import { ROOM_KIND, ROOM_STYLE, type RoomKind } from "../questions/room.ts";
 import type { ImageVectors } from "../siglip/encoders.ts";
 import { garmentColours } from "./garment-colours.ts";
 import { outfitVector, readPatch } from "./patches.ts";
+import { brighten } from "./photo-quality.ts";
 
 /** The share of the first tag's belief that a later one needs to be reported. */
 const CLOSE = 0.4;
-const SECOND_GARMENT = 0.12;
+const SECOND_GARMENT = 0.15;
+/** The eye judges a cloth against the brightest thing in view, which it takes for white. */
+const WHITE_LEVEL = 255;
 /** Cloth is hard to tell from afar, and a wrong guess is worse than none. */
 const SURE_OF_MATERIAL = 0.3;
 
@@ -39,7 +42,8 @@ const sureOf = <Tag>(shares: Shares<Tag>) =>
 
 export const TAG_READERS: Record<PhotoMode, TagReader> = {
   style(ask, image, pixels) {
-    const patches = image.patches.map((vector, index) => readPatch(ask, pixels, vector, index));
+    const exposed = brighten(pixels, WHITE_LEVEL);
+    const patches = image.patches.map((vector, index) => readPatch(ask, exposed, vector, index));
     const outfit = outfitVector(image.embedding, patches);
     return {
       style: firstTwo(ask(OUTFIT_STYLE, outfit)),
