@@ -8,7 +8,7 @@ export type Occasion = (typeof OCCASIONS)[number];
 
 /**
  * For each look, the styles of vintage piece that suit it, best first. A complement is better than
- * a twin: dealers tag twins together, and those pieces then top the list whatever their colour.
+ * a twin: a piece that is tagged with both twins tops the list whatever its colour.
  */
 export const STYLES_FOR_LOOK: Record<Style, readonly [Style, ...Style[]]> = {
   casual: ["mid-century", "folk", "romantic", "western"],
