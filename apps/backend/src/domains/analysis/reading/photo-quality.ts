@@ -59,5 +59,15 @@ export function qualityAdvice(pixels: Uint8Array): PhotoAdvice[] {
 /** Lifts a dim photo towards normal exposure, so that white is not read as grey or blue as black. */
 export function brighten(pixels: Uint8Array, highlights = NORMAL_HIGHLIGHTS): Uint8Array {
   const gain = Math.min(highlights / highlightsOf(pixels), MOST_GAIN);
-  return gain > 1 ? pixels.map((value) => Math.min(Math.round(value * gain), 255)) : pixels;
+  if (gain <= 1) {
+    return pixels;
+  }
+  const levels = Uint8Array.from({ length: 256 }, (_, level) =>
+    Math.min(Math.round(level * gain), 255)
+  );
+  const lit = new Uint8Array(pixels.length);
+  for (let at = 0; at < pixels.length; at++) {
+    lit[at] = levels[pixels[at] ?? 0] ?? 0;
+  }
+  return lit;
 }

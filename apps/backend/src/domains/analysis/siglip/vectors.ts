@@ -8,15 +8,17 @@ export function rowsOf(matrix: Float32Array): Vector[] {
   );
 }
 
-/** Two running totals let the processor overlap the additions. */
+/** Four products at a time let the processor overlap them. */
 export function dot(a: Vector, b: Vector): number {
-  let even = 0;
-  let odd = 0;
-  for (let i = 0; i < WIDTH; i += 2) {
-    even += (a[i] ?? 0) * (b[i] ?? 0);
-    odd += (a[i + 1] ?? 0) * (b[i + 1] ?? 0);
+  let total = 0;
+  for (let i = 0, { length } = a; i < length; i += 4) {
+    total +=
+      (a[i] ?? 0) * (b[i] ?? 0) +
+      (a[i + 1] ?? 0) * (b[i + 1] ?? 0) +
+      (a[i + 2] ?? 0) * (b[i + 2] ?? 0) +
+      (a[i + 3] ?? 0) * (b[i + 3] ?? 0);
   }
-  return even + odd;
+  return total;
 }
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
