@@ -80,6 +80,20 @@ describe("on the sample show", () => {
     }
   );
 
+  it.each([
+    "the hallway",
+    "the porch",
+    "my kitchen",
+    "a small bathroom",
+    "the dining room",
+    "our bedroom",
+  ])("tells lighting %s from furnishing it", async (room) => {
+    const firstTags = async (ask) =>
+      guide.itemById.get((await chat(guide, ask, now)).citedIds[0]).tags;
+    expect(await firstTags(`something to light ${room}`)).toContain("lighting");
+    expect(await firstTags(`something for ${room}`)).not.toContain("lighting");
+  });
+
   it("answers any jumble of questions with whole sentences and known ids", async () => {
     const words = QUESTIONS.flatMap(({ ask }) => ask.split(" "));
     const jumble = fc.array(

@@ -91,7 +91,11 @@ export const NEEDS = [
     ["lamp", "chandelier", "sconce", "lantern"],
     "my room is too dark, I want to brighten a dim corner",
     "something to read by at night",
-    "brighten a gloomy hall or landing"
+    "brighten a gloomy hall or landing",
+    // To the model, a room's name outweighs the verb.
+    ...["hallway", "porch", "kitchen", "bathroom", "bedroom", "dining room"].map(
+      (room) => `something to light the ${room}`
+    )
   ),
   need(
     "hanging overhead",
@@ -146,7 +150,8 @@ export const NEEDS = [
   need(
     "outdoors",
     ["planter", "garden bench", "statue", "birdbath", "lantern", "weathervane"],
-    "something for the porch, patio or back yard"
+    "something for the porch",
+    "something for the patio or back yard"
   ),
   need(
     "tea and coffee",
@@ -265,28 +270,3 @@ export const NEEDS = [
     "something small and easy to pack and take on the plane"
   ),
 ];
-
-/** The first whose words are in the question suits the occasion. */
-export const GIFTS: [words: RegExp, gift: Need][] = [
-  [/\bsouvenir\b/, { purpose: "a souvenir that packs small", kinds: ["brooch", "scarf", "ring"] }],
-  [
-    /\b(?:housewarming|wedding|newlywed|couple|host|hostess|new home|new house|parent|in law)\b/,
-    { purpose: "a home gift", kinds: ["vase", "candlestick", "decanter", "platter"] },
-  ],
-  [
-    /\b(?:dad|father|husband|boyfriend|brother|son|grandpa|grandfather|grandad|uncle|nephew|man(?! cave)|men|guy|him)\b/,
-    { purpose: "his gift", kinds: ["cufflinks", "watch", "decanter", "tie clip", "tie"] },
-  ],
-  [
-    /\b(?:mom|mum|mother|wife|girlfriend|sister|daughter|grandma|grandmother|granny|aunt|niece|woman|women|lady|girl|her|anniversary)\b/,
-    { purpose: "her gift", kinds: ["necklace", "scarf", "brooch", "earrings"] },
-  ],
-];
-
-/** Those that are chosen for a person, whether or not the word "gift" is said. */
-export const PERSONAL_GIFTS = GIFTS.slice(2);
-
-export const ANY_GIFT: Need = {
-  purpose: "a gift",
-  kinds: ["brooch", "vase", "scarf", "candlestick", "print"],
-};

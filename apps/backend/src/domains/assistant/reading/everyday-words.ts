@@ -26,3 +26,8 @@ export const EVERYDAY_WORDS = wordSet(`
   gift present birthday christmas home house apartment room wife husband mom mum mother dad father sister brother daughter son friend grandma grandpa partner girlfriend boyfriend men mens women womens lady ladies myself
   feet foot ft inch cm people seats before pre century circa dating
 `);
+
+/** Where a piece is to go, or to be worn. */
+export const SETTINGS = wordSet(
+  "room bedroom kitchen bathroom house home office porch hallway wedding party outfit"
+);

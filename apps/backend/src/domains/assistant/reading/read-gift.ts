@@ -1,4 +1,5 @@
-import { ANY_GIFT, GIFTS, type Need, PERSONAL_GIFTS } from "../meaning/needs.ts";
+import { ANY_GIFT, GIFTS, PERSONAL_GIFTS } from "../meaning/gifts.ts";
+import type { Need } from "../meaning/needs.ts";
 import { type Listen, nearestNeed, SURE } from "../meaning/senses.ts";
 
 const OCCASION =

@@ -2,7 +2,7 @@ import { findPhrases, singular, type Term } from "@antique-show/types";
 
 import type { Stock } from "../stock/stock.ts";
 import { isDecadeWord, readAges } from "./ages.ts";
-import { EVERYDAY_WORDS, wordSet } from "./everyday-words.ts";
+import { EVERYDAY_WORDS, SETTINGS, wordSet } from "./everyday-words.ts";
 import { styleFacet, subjectFacet, termFacet, wordFacet } from "./facets.ts";
 import { LOOSE_NOUNS, LOOSE_STYLES } from "./loose-words.ts";
 import { NAME, type Sentence } from "./sentence.ts";
@@ -40,9 +40,6 @@ const SOME_THING =
   /\b(?:something|somewhere|anything|place|way|thing|piece|what can|what should|what would)\b.*\b(?:to|for|that|i|with)\b/;
 /** Nouns that are verbs or mere adjectives after these words. */
 const BEFORE_A_VERB = wordSet("to i we you can should");
-const SETTINGS = wordSet(
-  "room bedroom kitchen bathroom house home office porch hallway wedding party outfit"
-);
 
 function nounOf({ kind, category }: Term): Subject | undefined {
   return kind ? kindSubject(kind) : category && categorySubject(category);

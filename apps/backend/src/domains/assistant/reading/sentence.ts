@@ -6,7 +6,7 @@ import SearchableMap from "minisearch/SearchableMap";
 import type { Impression, Listen } from "../meaning/senses.ts";
 import type { NameMatch, Place } from "../stock/name-index.ts";
 import { itemsWith, type Stock } from "../stock/stock.ts";
-import { EVERYDAY_WORDS, wordSet } from "./everyday-words.ts";
+import { EVERYDAY_WORDS, SETTINGS, wordSet } from "./everyday-words.ts";
 
 /** A message with its price limit and names lifted out, and its slips mended. */
 export interface Sentence {
@@ -63,7 +63,9 @@ function isMeantAsName(stock: Stock, words: string[], { start, end, isWhole }: N
     LEADS_TO_NAME.has(lead) || /^(?:hour|open|close|admission)$/.test(words[end] ?? "");
   const namesPieces = () => itemsWith(stock, own).size > 0;
   if (own.length === 1) {
-    return hasOwnWord && (isWhole || isExpected) && !namesPieces();
+    // "For the porch" is not short for Porch Swing Supper Club.
+    const isShortened = isExpected && !own.some((word) => SETTINGS.has(word));
+    return hasOwnWord && (isWhole || isShortened) && !namesPieces();
   }
   if (hasOwnWord) {
     return isWhole || isExpected || !namesPieces();
