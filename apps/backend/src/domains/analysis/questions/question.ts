@@ -1,5 +1,6 @@
+import { dot } from "../../../common/models/dot.ts";
 import type { PromptVectors } from "../siglip/prompt-cache.ts";
-import { dot, meanDirection, type Vector } from "../siglip/vectors.ts";
+import { meanDirection, type Vector } from "../siglip/vectors.ts";
 
 /** A multiple-choice question about a picture. */
 export interface Question<Tag extends string> {

@@ -1,3 +1,4 @@
+import { dot } from "../../../common/models/dot.ts";
 import { WIDTH } from "./checkpoint.ts";
 
 export type Vector = Float32Array;
@@ -6,19 +7,6 @@ export function rowsOf(matrix: Float32Array): Vector[] {
   return Array.from({ length: matrix.length / WIDTH }, (_, row) =>
     matrix.subarray(row * WIDTH, (row + 1) * WIDTH)
   );
-}
-
-/** Four products at a time let the processor overlap them. */
-export function dot(a: Vector, b: Vector): number {
-  let total = 0;
-  for (let i = 0, { length } = a; i < length; i += 4) {
-    total +=
-      (a[i] ?? 0) * (b[i] ?? 0) +
-      (a[i + 1] ?? 0) * (b[i + 1] ?? 0) +
-      (a[i + 2] ?? 0) * (b[i + 2] ?? 0) +
-      (a[i + 3] ?? 0) * (b[i + 3] ?? 0);
-  }
-  return total;
 }
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);

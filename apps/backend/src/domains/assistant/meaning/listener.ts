@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { singular, splitWords } from "@antique-show/types";
 import { Tokenizer } from "@huggingface/tokenizers";
 
+import { dot } from "../../../common/models/dot.ts";
 import { floatsOf, openSession, Tensor } from "../../../common/models/onnx-runtime.ts";
 import { gistOf, GISTS, LINES, type Listen } from "./senses.ts";
 
@@ -49,9 +50,7 @@ export async function openListener(folder: string): Promise<Listen> {
     }
     return async (text: string) => {
       const vector = await embed(text);
-      return vectors.map((other) =>
-        other.reduce((sum, value, at) => sum + value * (vector[at] ?? 0), 0)
-      );
+      return vectors.map((other) => dot(other, vector));
     };
   }
 
